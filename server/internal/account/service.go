@@ -1,0 +1,33 @@
+// Package account implements sign-up, sign-in, password reset and the caller's own account.
+package account
+
+import (
+	"github.com/jonboulle/clockwork"
+
+	"camber/server/internal/broadcast"
+	"camber/server/internal/database"
+	"camber/server/internal/feature"
+	"camber/server/internal/ratelimit"
+)
+
+// Service holds the account rules.
+type Service struct {
+	db               *database.DB
+	clock            clockwork.Clock
+	changes          *broadcast.ChangeFeed
+	rateLimiter      *ratelimit.Limiter
+	publicBaseURL    string
+	passwordHashCost int
+}
+
+// NewService returns a Service that hashes passwords at the bcrypt cost passwordHashCost.
+func NewService(dependencies feature.Dependencies, passwordHashCost int) *Service {
+	return &Service{
+		db:               dependencies.DB,
+		clock:            dependencies.Clock,
+		changes:          dependencies.Changes,
+		rateLimiter:      dependencies.RateLimiter,
+		publicBaseURL:    dependencies.Config.PublicBaseURL,
+		passwordHashCost: passwordHashCost,
+	}
+}

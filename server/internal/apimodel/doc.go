@@ -1,0 +1,2 @@
+// Package apimodel holds the request and response types generated from openapi.yaml.
+package apimodel

@@ -1,0 +1,3 @@
+package httpapi
+
+func (h *handlers) registerLiveSocket(_ *operationRouter) {}

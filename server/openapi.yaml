@@ -1,0 +1,324 @@
+# Code generated from api/*.yaml. DO NOT EDIT.
+openapi: 3.1.0
+info:
+  title: Camber API
+  version: 1.0.0
+  description: |
+    Ids are UUIDs, times are RFC 3339 and geometry is `[lat, lon][]`. A list is `{items, nextCursor}`.
+    Every Pro gate answers 402. A resource that the caller may not see answers 404.
+
+    The server enforces these operation extensions:
+    - `x-rate-limit`: name of the rate limit that applies.
+    - `x-max-body-bytes`: request body limit, 1 MiB by default.
+    - `x-service-validates-body`: the service validates the body, because it is too large for schema validation.
+security:
+  - bearerAuth: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Report whether the server can reach its database.
+      security: []
+      responses:
+        '200':
+          description: The server is healthy.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status]
+                properties:
+                  status: {type: string}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/signup:
+    post:
+      operationId: signUp
+      summary: Create an account and sign in.
+      security: []
+      x-rate-limit: authentication
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SignUpInput'}
+      responses:
+        '201':
+          description: The new account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Authentication'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/login:
+    post:
+      operationId: signIn
+      summary: Exchange credentials for a token.
+      security: []
+      x-rate-limit: authentication
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SignInInput'}
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Authentication'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: Revoke the request's token.
+      responses:
+        '204': {description: The token is revoked.}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/reset-request:
+    post:
+      operationId: requestPasswordReset
+      summary: Mail a reset code if the address is registered.
+      security: []
+      x-rate-limit: authentication
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordResetRequest'}
+      responses:
+        '204': {description: The same answer for every address.}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/reset-confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Set a new password, revoke every token and sign in.
+      security: []
+      x-rate-limit: authentication
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordResetConfirmation'}
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Authentication'}
+        default: {$ref: '#/components/responses/Failure'}
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Return the caller's account.
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Failure'}
+    patch:
+      operationId: updateCurrentUser
+      summary: Change the given fields of the caller's account.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UserPatch'}
+      responses:
+        '200':
+          description: The updated account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/email-confirmation:
+    post:
+      operationId: sendEmailConfirmation
+      summary: Mail a new confirmation link to the caller's address.
+      x-rate-limit: mail
+      responses:
+        '204': {description: The mail is queued.}
+        default: {$ref: '#/components/responses/Failure'}
+  /media:
+    post:
+      operationId: uploadMedia
+      summary: Store a JPEG, PNG or WebP photo of at most 15 MB and 60 megapixels as an upright JPEG without metadata.
+      x-rate-limit: upload
+      x-max-body-bytes: 15728640
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: {type: string, format: binary}
+      responses:
+        '201':
+          description: The stored photo. It is deleted after a day unless a resource refers to it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Media'}
+        default: {$ref: '#/components/responses/Failure'}
+components:
+  securitySchemes:
+    bearerAuth: {type: http, scheme: bearer}
+  parameters:
+    Id: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+    UserId: {name: userId, in: path, required: true, schema: {type: string, format: uuid}}
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: {type: string, maxLength: 1000}
+  responses:
+    Failure:
+      description: The request failed.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/Error'}
+  schemas:
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: {type: string, description: Stable identifier of the cause.}
+        message: {type: string, description: Technical description for developers.}
+        fieldErrors:
+          type: object
+          description: Error code by request field name.
+          additionalProperties: {type: string}
+    Latitude: {type: number, minimum: -90, maximum: 90}
+    Longitude: {type: number, minimum: -180, maximum: 180}
+    Coordinate:
+      type: object
+      required: [lat, lon]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lon: {$ref: '#/components/schemas/Longitude'}
+    LatLon:
+      type: array
+      minItems: 2
+      maxItems: 2
+      items: {type: number}
+      prefixItems:
+        - {type: number, minimum: -90, maximum: 90}
+        - {type: number, minimum: -180, maximum: 180}
+      x-go-type: geo.Point
+      x-go-type-import: {path: camber/server/internal/geo}
+    MediaUrl:
+      type: string
+      description: URL from `POST /media`, relative to the server's base URL.
+      maxLength: 100
+    TimeZone: {type: string, description: IANA time zone name., minLength: 1, maxLength: 64}
+    UserSummary:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+        avatarUrl: {$ref: '#/components/schemas/MediaUrl'}
+    Email: {type: string, description: Case and outer spaces are ignored., maxLength: 320}
+    NewPassword: {type: string, description: At most 72 bytes of UTF-8., minLength: 8, maxLength: 72}
+    DistanceUnit: {type: string, enum: [km, mi]}
+    SignUpInput:
+      type: object
+      required: [email, password]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        password: {$ref: '#/components/schemas/NewPassword'}
+    SignInInput:
+      type: object
+      required: [email, password]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        password: {type: string, maxLength: 1000}
+    PasswordResetRequest:
+      type: object
+      required: [email]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+    PasswordResetConfirmation:
+      type: object
+      required: [email, code, password]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        code: {type: string, maxLength: 20}
+        password: {$ref: '#/components/schemas/NewPassword'}
+    Authentication:
+      type: object
+      required: [token, user]
+      properties:
+        token: {type: string}
+        user: {$ref: '#/components/schemas/User'}
+    User:
+      type: object
+      required: [id, email, isEmailConfirmed, displayName, unit, timeZone, xp, level, isPro, ghostMode, emailNoticesEnabled, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        email: {type: string}
+        isEmailConfirmed: {type: boolean}
+        displayName: {type: string, description: Empty until Profile Setup is complete.}
+        avatarUrl: {$ref: '#/components/schemas/MediaUrl'}
+        unit: {$ref: '#/components/schemas/DistanceUnit'}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+        xp: {type: integer}
+        level: {type: integer}
+        isPro: {type: boolean}
+        ghostMode: {type: boolean}
+        emailNoticesEnabled: {type: boolean}
+        createdAt: {type: string, format: date-time}
+    UserPatch:
+      type: object
+      properties:
+        displayName:
+          type: string
+          description: 3 to 30 characters without outer spaces; unique ignoring case.
+          maxLength: 100
+        avatarUrl: {type: [string, 'null'], description: Null removes the avatar., maxLength: 100}
+        unit: {$ref: '#/components/schemas/DistanceUnit'}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+        ghostMode: {type: boolean, description: Turning it on needs Pro.}
+        emailNoticesEnabled: {type: boolean}
+    CarColor: {type: string, enum: [red, orange, yellow, green, blue, purple, brown, white, silver, grey, black]}
+    CarSummary:
+      type: object
+      required: [id, make, model, year]
+      properties:
+        id: {type: string, format: uuid}
+        make: {type: string}
+        model: {type: string}
+        year: {type: integer}
+        nickname: {type: string}
+        color: {$ref: '#/components/schemas/CarColor'}
+    Media:
+      type: object
+      required: [url]
+      properties:
+        url: {$ref: '#/components/schemas/MediaUrl'}
+    ManeuverType:
+      type: string
+      enum: [depart, straight, slightLeft, left, sharpLeft, slightRight, right, sharpRight, keepLeft, keepRight, roundabout, arrive]
+    Maneuver:
+      type: object
+      required: [type, routeProgressM]
+      properties:
+        type: {$ref: '#/components/schemas/ManeuverType'}
+        routeProgressM: {type: number, description: Distance along the geometry.}
+        roadName: {type: string}
+        exitNumber: {type: integer, description: Set for a roundabout.}
+    RouteLine:
+      description: What is needed to draw and drive a route. Candidates, saved routes and events' copies share it.
+      type: object
+      required: [name, geometry, distanceKm, durationMin, curvinessScore, maneuvers]
+      properties:
+        name: {type: string}
+        geometry: {type: array, items: {$ref: '#/components/schemas/LatLon'}}
+        distanceKm: {type: number}
+        durationMin: {type: number}
+        curvinessScore: {type: integer}
+        maneuvers:
+          type: array
+          description: Empty for an imported or recorded line.
+          items: {$ref: '#/components/schemas/Maneuver'}
