@@ -1,0 +1,1 @@
+export const developmentApiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8080';

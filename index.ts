@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '@/App';
+import { createAppServices } from '@/services/appServices';
+import { registerLocationTask } from '@/services/device/locationTask';
+import { createNativeDevice } from '@/services/device/nativeDevice';
+
+const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiBaseUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+
+const services = createAppServices(createNativeDevice(apiBaseUrl));
+registerLocationTask(services);
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,5 @@
+import type { BannerContent } from '@/components/shell/StatusBanner';
+
+export function useSharingBanner(): BannerContent | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export * from './MapCanvas';
+export * from './MapPin';
+export type * from './mapTypes';

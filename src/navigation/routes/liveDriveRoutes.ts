@@ -1,0 +1,7 @@
+import type { RouteTable } from '../types';
+
+export type LiveDriveParamList = {
+  LiveDrive: { liveDriveId: string };
+};
+
+export const liveDriveRoutes: RouteTable<LiveDriveParamList> = {};

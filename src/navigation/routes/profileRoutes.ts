@@ -1,0 +1,9 @@
+import type { RouteTable } from '../types';
+
+export type ProfileParamList = {
+  UserProfile: { userId: string };
+  CarDetail: { carId: string };
+  CarEditor: { carId?: string } | undefined;
+};
+
+export const profileRoutes: RouteTable<ProfileParamList> = {};

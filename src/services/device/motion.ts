@@ -1,0 +1,5 @@
+export type MotionSensor = object;
+
+export function createNativeMotionSensor(): MotionSensor {
+  return {};
+}

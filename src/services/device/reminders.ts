@@ -1,0 +1,5 @@
+export type ReminderScheduler = object;
+
+export function createNativeReminderScheduler(): ReminderScheduler {
+  return {};
+}

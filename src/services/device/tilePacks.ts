@@ -1,0 +1,5 @@
+export type TilePackStore = object;
+
+export function createMapboxTilePackStore(): TilePackStore {
+  return {};
+}

@@ -1,0 +1,62 @@
+import type { LocationFix } from '@/domain/locationFix';
+import { logError } from '@/utils/logError';
+import { createSerialQueue } from '@/utils/serialQueue';
+import type { LocationProvider } from '../device/location';
+
+export interface LocationConsumer {
+  needsFixes(): boolean;
+  /** Receives new fixes in time order. It runs inside the background task and must not await the network. */
+  handleFixes(fixes: LocationFix[]): Promise<void> | void;
+}
+
+// A fix this much older than the previous one means that the clock was set back, not that it was delivered late.
+const CLOCK_CHANGE_THRESHOLD_MS = 60_000;
+
+/** Feeds the single background location task to the recorder, guidance and the live connection. */
+export class LocationStream {
+  private readonly consumers: LocationConsumer[] = [];
+  private readonly enqueueDelivery = createSerialQueue();
+  private readonly enqueueUpdate = createSerialQueue();
+  private lastTimestampMs = 0;
+
+  constructor(private readonly provider: LocationProvider) {}
+
+  addConsumer(consumer: LocationConsumer): void {
+    this.consumers.push(consumer);
+  }
+
+  /** Starts or stops the task. Call it whenever a consumer's needsFixes changes. */
+  synchronize(): Promise<void> {
+    return this.enqueueUpdate(() =>
+      this.consumers.some((consumer) => consumer.needsFixes())
+        ? this.provider.startUpdates()
+        : this.provider.stopUpdates(),
+    );
+  }
+
+  /** The platform's callbacks can overlap and repeat fixes, so delivery is serialized and deduplicated. */
+  dispatchFixes(fixes: readonly LocationFix[]): Promise<void> {
+    return this.enqueueDelivery(async () => {
+      const newFixes = this.takeNewFixes(fixes);
+      if (newFixes.length === 0) return;
+      for (const consumer of this.consumers) {
+        try {
+          if (consumer.needsFixes()) await consumer.handleFixes(newFixes);
+        } catch (error) {
+          logError('handle location fixes')(error);
+        }
+      }
+    });
+  }
+
+  private takeNewFixes(fixes: readonly LocationFix[]): LocationFix[] {
+    const newFixes: LocationFix[] = [];
+    for (const fix of [...fixes].sort((first, second) => first.timestampMs - second.timestampMs)) {
+      const lagMs = this.lastTimestampMs - fix.timestampMs;
+      if (lagMs >= 0 && lagMs < CLOCK_CHANGE_THRESHOLD_MS) continue;
+      this.lastTimestampMs = fix.timestampMs;
+      newFixes.push(fix);
+    }
+    return newFixes;
+  }
+}

@@ -1,0 +1,3 @@
+export default function stopApiServer() {
+  return globalThis.apiServer.stop();
+}

@@ -1,0 +1,1 @@
+export const driveSessionErrorMessages: Record<string, string> = {};

@@ -1,0 +1,1 @@
+export const liveDriveErrorMessages: Record<string, string> = {};

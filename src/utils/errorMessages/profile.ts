@@ -1,0 +1,1 @@
+export const profileErrorMessages: Record<string, string> = {};
