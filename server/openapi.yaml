@@ -139,6 +139,69 @@ paths:
       responses:
         '204': {description: The mail is queued.}
         default: {$ref: '#/components/responses/Failure'}
+  /users/{userId}/cars:
+    parameters:
+      - $ref: '#/components/parameters/UserId'
+    get:
+      operationId: listCars
+      summary: List a user's cars, oldest first.
+      responses:
+        '200':
+          description: The whole garage.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CarList'}
+        default: {$ref: '#/components/responses/Failure'}
+  /cars:
+    post:
+      operationId: createCar
+      summary: Add a car to the caller's garage, which holds at most 50.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CarInput'}
+      responses:
+        '201':
+          description: The new car.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Car'}
+        default: {$ref: '#/components/responses/Failure'}
+  /cars/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getCar
+      summary: Return a car.
+      responses:
+        '200':
+          description: The car.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Car'}
+        default: {$ref: '#/components/responses/Failure'}
+    put:
+      operationId: updateCar
+      summary: Replace the details, photos and modifications of the caller's car.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CarInput'}
+      responses:
+        '200':
+          description: The updated car.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Car'}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteCar
+      summary: Delete the caller's car and untag its sessions.
+      responses:
+        '204': {description: The car is deleted.}
+        default: {$ref: '#/components/responses/Failure'}
   /media:
     post:
       operationId: uploadMedia
@@ -160,6 +223,19 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Media'}
+        default: {$ref: '#/components/responses/Failure'}
+  /users/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/UserId'
+    get:
+      operationId: getProfile
+      summary: Return a user's public profile.
+      responses:
+        '200':
+          description: The profile.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Profile'}
         default: {$ref: '#/components/responses/Failure'}
 components:
   securitySchemes:
@@ -407,11 +483,90 @@ components:
         year: {type: integer}
         nickname: {type: string}
         color: {$ref: '#/components/schemas/CarColor'}
+    ModificationCategory: {type: string, enum: [engine, suspension, wheels, aero, interior, other]}
+    ModificationInput:
+      type: object
+      required: [name, category]
+      properties:
+        id: {type: string, format: uuid, description: Set for an existing modification so that it keeps its addedAt.}
+        name: {type: string, maxLength: 80}
+        category: {$ref: '#/components/schemas/ModificationCategory'}
+        note: {type: string, maxLength: 300}
+    Modification:
+      type: object
+      required: [id, carId, name, category, addedAt]
+      properties:
+        id: {type: string, format: uuid}
+        carId: {type: string, format: uuid}
+        name: {type: string}
+        category: {$ref: '#/components/schemas/ModificationCategory'}
+        note: {type: string}
+        addedAt: {type: string, format: date-time}
+    CarInput:
+      type: object
+      required: [make, model, year]
+      properties:
+        make: {type: string, maxLength: 40}
+        model: {type: string, maxLength: 40}
+        year: {type: integer, minimum: 1886, maximum: 2100}
+        nickname: {type: string, maxLength: 40}
+        color: {$ref: '#/components/schemas/CarColor'}
+        startOdometerKm: {type: number, minimum: 0, maximum: 10000000, x-go-type-skip-optional-pointer: true}
+        photoUrls: {type: array, maxItems: 6, items: {$ref: '#/components/schemas/MediaUrl'}}
+        modifications: {type: array, maxItems: 100, items: {$ref: '#/components/schemas/ModificationInput'}}
+    Car:
+      allOf:
+        - $ref: '#/components/schemas/CarSummary'
+        - type: object
+          required: [ownerId, startOdometerKm, trackedKm, photoUrls, modifications, createdAt]
+          properties:
+            ownerId: {type: string, format: uuid}
+            startOdometerKm: {type: number}
+            trackedKm: {type: number, description: Total distance of the sessions tagged to the car.}
+            photoUrls: {type: array, items: {$ref: '#/components/schemas/MediaUrl'}}
+            modifications: {type: array, items: {$ref: '#/components/schemas/Modification'}}
+            createdAt: {type: string, format: date-time}
+    CarList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Car'}}
     Media:
       type: object
       required: [url]
       properties:
         url: {$ref: '#/components/schemas/MediaUrl'}
+    AchievementCode: {type: string, enum: [firstDrive, thousandKm, tenRoutes, joinedGroup, organizedEvent]}
+    Achievement:
+      type: object
+      required: [code, progress, target]
+      properties:
+        code: {$ref: '#/components/schemas/AchievementCode'}
+        progress: {type: integer}
+        target: {type: integer}
+        unlockedAt: {type: string, format: date-time}
+    ProfileCounters:
+      type: object
+      required: [driveCount, distanceKm, routeCount, carCount, groupCount]
+      properties:
+        driveCount: {type: integer}
+        distanceKm: {type: number}
+        routeCount: {type: integer}
+        carCount: {type: integer}
+        groupCount: {type: integer, description: Other people get the number of public groups only.}
+    Profile:
+      type: object
+      required: [user, xp, level, levelStartXp, nextLevelXp, isRallyPro, isBlocked, counters, achievements]
+      properties:
+        user: {$ref: '#/components/schemas/UserSummary'}
+        xp: {type: integer}
+        level: {type: integer}
+        levelStartXp: {type: integer}
+        nextLevelXp: {type: integer}
+        isRallyPro: {type: boolean}
+        isBlocked: {type: boolean, description: Whether the caller has blocked this user.}
+        counters: {$ref: '#/components/schemas/ProfileCounters'}
+        achievements: {type: array, items: {$ref: '#/components/schemas/Achievement'}}
     ManeuverType:
       type: string
       enum: [depart, straight, slightLeft, left, sharpLeft, slightRight, right, sharpRight, keepLeft, keepRight, roundabout, arrive]

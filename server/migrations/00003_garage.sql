@@ -18,3 +18,15 @@ CREATE TABLE car_photos (
     url text NOT NULL REFERENCES media_files ON DELETE CASCADE,
     PRIMARY KEY (car_id, sort_index)
 );
+CREATE INDEX ON car_photos (url);
+
+CREATE TABLE modifications (
+    id uuid PRIMARY KEY,
+    car_id uuid NOT NULL REFERENCES cars ON DELETE CASCADE,
+    sort_index integer NOT NULL,
+    name text NOT NULL,
+    category text NOT NULL,
+    note text,
+    added_at timestamptz NOT NULL
+);
+CREATE INDEX ON modifications (car_id);

@@ -28,3 +28,11 @@ func TrimRequired(text, fieldName string) (string, error) {
 	}
 	return trimmed, nil
 }
+
+// TrimOptional returns text without outer white space, or nil if nothing remains.
+func TrimOptional(text *string) *string {
+	if text == nil || strings.TrimSpace(*text) == "" {
+		return nil
+	}
+	return new(strings.TrimSpace(*text))
+}

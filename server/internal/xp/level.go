@@ -3,6 +3,9 @@ package xp
 
 import "math"
 
+// RallyProLevel is the level that grants the Rally Pro badge.
+const RallyProLevel = 20
+
 const xpPerSquaredLevel = 100
 
 // CalculateLevel returns floor(sqrt(totalXP / 100)) + 1.
