@@ -18,3 +18,7 @@ export function getInitials(displayName: string, maxCount: number = 2): string {
   const words = displayName.split(' ').filter(Boolean).slice(0, maxCount);
   return words.map((word) => Array.from(word)[0].toUpperCase()).join('');
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

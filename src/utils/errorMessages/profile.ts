@@ -1,1 +1,3 @@
-export const profileErrorMessages: Record<string, string> = {};
+export const profileErrorMessages: Record<string, string> = {
+  garage_full: 'Your garage is full at 50 cars. Delete one to add another.',
+};
