@@ -2,16 +2,28 @@
 package group
 
 import (
+	"github.com/jonboulle/clockwork"
+
+	"camber/server/internal/broadcast"
 	"camber/server/internal/database"
 	"camber/server/internal/feature"
+	"camber/server/internal/notification"
 )
 
 // Service holds the rules for groups and memberships.
 type Service struct {
-	db *database.DB
+	db       *database.DB
+	clock    clockwork.Clock
+	changes  *broadcast.ChangeFeed
+	notifier *notification.Notifier
 }
 
 // NewService returns a Service.
 func NewService(dependencies feature.Dependencies) *Service {
-	return &Service{db: dependencies.DB}
+	return &Service{
+		db:       dependencies.DB,
+		clock:    dependencies.Clock,
+		changes:  dependencies.Changes,
+		notifier: notification.NewNotifier(dependencies),
+	}
 }
