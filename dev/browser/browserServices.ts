@@ -60,6 +60,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     SafeAreaProvider: PhoneSafeAreaProvider,
   });
   fakes.location.connectStream((fixes) => services.locationStream.dispatchFixes(fixes));
+  setInterval(() => (navigator.onLine ? fakes.tilePacks.advanceDownloads(0.05) : fakes.tilePacks.failDownloads()), 250);
   mountDevelopmentMenu([...buildAccountActions(services), ...buildLocationActions(services, fakes.location)]);
   window.camberDev = { ...fakes, services, getVisibleMap };
   return services;

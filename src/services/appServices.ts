@@ -5,7 +5,7 @@ import type { Device } from './device/device';
 import { createEventSyncService, type EventSyncService } from './eventSync/eventSyncService';
 import { createGuidanceService, type GuidanceService } from './guidance/guidanceService';
 import { createLiveDriveService, type LiveDriveService } from './liveDrive/liveDriveService';
-import { createOfflineRegionService, type OfflineRegionService } from './offlineRegion/offlineRegionService';
+import { OfflineRegionService } from './offlineRegion/offlineRegionService';
 import { createRecorderService, type RecorderService } from './recorder/recorderService';
 import { createSessionSyncService, type SessionSyncService } from './sessionSync/sessionSyncService';
 import { createQueryCachePersistence } from './storage/queryCachePersistence';
@@ -29,7 +29,7 @@ export function createAppServices(device: Device): AppServices {
   const recorder = createRecorderService(core, sessionSync);
   const guidance = createGuidanceService(core, recorder);
   const liveDrive = createLiveDriveService(core, recorder, guidance);
-  const offlineRegions = createOfflineRegionService(core);
+  const offlineRegions = new OfflineRegionService(core.database, device.tilePacks);
   const queryCache = createQueryCachePersistence(core.queryClient, core.database);
   core.auth.addServices(queryCache, eventSync, sessionSync, recorder, guidance, liveDrive, offlineRegions);
 

@@ -14,7 +14,7 @@ import { nativeShareSheet } from './shareSheet';
 import { openNativeSocket } from './socket';
 import { nativeSpeechSynthesizer } from './speech';
 import { openSqliteConnection } from './sqlite';
-import { createMapboxTilePackStore } from './tilePacks';
+import { mapboxTilePackStore } from './tilePacks';
 import { secureTokenStorage } from './tokenStorage';
 
 export function createNativeDevice(apiUrl: string): Device {
@@ -35,7 +35,7 @@ export function createNativeDevice(apiUrl: string): Device {
     reminders: createNativeReminderScheduler(),
     shareSheet: nativeShareSheet,
     speech: nativeSpeechSynthesizer,
-    tilePacks: createMapboxTilePackStore(),
+    tilePacks: mapboxTilePackStore,
     tokenStorage: secureTokenStorage,
     openSocket: openNativeSocket,
     openSqlConnection: openSqliteConnection,
