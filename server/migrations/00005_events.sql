@@ -33,6 +33,7 @@ CREATE TABLE events (
 CREATE INDEX ON events (creator_id);
 CREATE INDEX ON events (group_id, ends_at);
 CREATE INDEX ON events (cover_url) WHERE cover_url IS NOT NULL;
+CREATE INDEX ON events (starts_at, id) WHERE visibility = 'public';
 CREATE INDEX ON events (ends_at) WHERE visibility = 'public';
 CREATE INDEX ON events (lat, lon) WHERE visibility = 'public';
 
@@ -149,3 +150,12 @@ SELECT rsvps.event_id, rsvps.user_id, event_organizers.user_id AS viewer_id, rsv
 FROM rsvps
 JOIN event_organizers ON event_organizers.event_id = rsvps.event_id
 WHERE rsvps.phone_number IS NOT NULL AND event_organizers.user_id = ANY (rsvps.phone_viewer_ids);
+
+CREATE VIEW event_summaries AS
+SELECT events.id, events.version, events.group_id, groups.name AS group_name, events.visibility, events.title,
+    events.cover_url, events.lat, events.lon, events.meeting_point_name, events.starts_at, events.ends_at,
+    events.time_zone, events.car_limit, events.cancelled_at, event_routes.distance_km AS route_distance_km,
+    (SELECT count(*) FROM rsvps WHERE rsvps.event_id = events.id AND rsvps.status = 'going')::integer AS going_count
+FROM events
+LEFT JOIN groups ON groups.id = events.group_id
+LEFT JOIN event_routes ON event_routes.event_id = events.id;
