@@ -331,7 +331,8 @@ components:
           description: Puts an event without a group on the community map.
           x-go-type-skip-optional-pointer: true
         routeId: { type: string, format: uuid, description: The route to copy. Without it an existing copy stays. }
-        isRouteRemoved: { type: boolean, description: Removes the copy and its stops., x-go-type-skip-optional-pointer: true }
+        isRouteRemoved:
+          { type: boolean, description: Removes the copy and its stops., x-go-type-skip-optional-pointer: true }
         groupId: { type: string, format: uuid, description: Read only on creation. }
         sourceEventId:
           type: string
@@ -392,7 +393,8 @@ components:
       type: object
       properties:
         storedEventVersion: { type: integer, minimum: 0, maximum: 1000000000, x-go-type-skip-optional-pointer: true }
-        acknowledgedEventVersion: { type: integer, minimum: 0, maximum: 1000000000, x-go-type-skip-optional-pointer: true }
+        acknowledgedEventVersion:
+          { type: integer, minimum: 0, maximum: 1000000000, x-go-type-skip-optional-pointer: true }
     EventCommentInput:
       type: object
       required: [body]
