@@ -1,0 +1,5 @@
+package sharepage
+
+import "net/http"
+
+func (p *pages) registerEventPages(_ *http.ServeMux) {}

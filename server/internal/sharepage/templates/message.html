@@ -1,0 +1,3 @@
+{{define "content"}}
+<p class="card">{{.}}</p>
+{{end}}
