@@ -804,6 +804,20 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Membership'}
         default: {$ref: '#/components/responses/Failure'}
+  /leaderboard:
+    get:
+      operationId: getLeaderboard
+      summary: Rank everyone, or the members of groupId, by XP. A week starts on Monday at 00:00 UTC.
+      parameters:
+        - {name: period, in: query, required: true, schema: {$ref: '#/components/schemas/LeaderboardPeriod'}}
+        - {name: groupId, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The first 100 entries and the caller's own.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Leaderboard'}
+        default: {$ref: '#/components/responses/Failure'}
   /media:
     post:
       operationId: uploadMedia
@@ -825,6 +839,47 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Media'}
+        default: {$ref: '#/components/responses/Failure'}
+  /reports:
+    post:
+      operationId: createReport
+      summary: Mail a report about something that the caller can see to the operator.
+      x-rate-limit: mail
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReportInput'}
+      responses:
+        '204': {description: The mail is queued.}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/blocks:
+    get:
+      operationId: listBlockedUsers
+      summary: List the users whom the caller has blocked, by name.
+      parameters:
+        - {$ref: '#/components/parameters/Cursor'}
+      responses:
+        '200':
+          description: A page of users.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BlockedUserPage'}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/blocks/{userId}:
+    parameters:
+      - {$ref: '#/components/parameters/UserId'}
+    put:
+      operationId: blockUser
+      summary: Block a user. Idempotent.
+      responses:
+        '204': {description: The user is blocked.}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: unblockUser
+      summary: Unblock a user. Idempotent.
+      responses:
+        '204': {description: The user is not blocked.}
         default: {$ref: '#/components/responses/Failure'}
   /notifications:
     get:
@@ -1622,11 +1677,45 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/GroupMember'}}
         nextCursor: {type: string}
+    LeaderboardPeriod: {type: string, enum: [week, allTime]}
+    LeaderboardEntry:
+      type: object
+      required: [user, xp, level]
+      properties:
+        rank: {type: integer, description: Equal XP gives equal rank. Absent without XP in the period.}
+        user: {$ref: '#/components/schemas/UserSummary'}
+        xp: {type: integer, description: XP earned in the period.}
+        level: {type: integer}
+    Leaderboard:
+      type: object
+      required: [items, ownEntry, isOwnEntryHidden]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/LeaderboardEntry'}}
+        ownEntry: {$ref: '#/components/schemas/LeaderboardEntry'}
+        isOwnEntryHidden:
+          type: boolean
+          description: Ghost Mode omits the caller from items; ownEntry has the rank that they would have.
     Media:
       type: object
       required: [url]
       properties:
         url: {$ref: '#/components/schemas/MediaUrl'}
+    ReportTargetType: {type: string, enum: [user, group, route, comment]}
+    ReportReason: {type: string, enum: [spam, harassment, dangerous_driving, inappropriate_content, other]}
+    ReportInput:
+      type: object
+      required: [targetType, targetId, reason]
+      properties:
+        targetType: {$ref: '#/components/schemas/ReportTargetType'}
+        targetId: {type: string, format: uuid}
+        reason: {$ref: '#/components/schemas/ReportReason'}
+        note: {type: string, maxLength: 1000}
+    BlockedUserPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/UserSummary'}}
+        nextCursor: {type: string}
     NotificationKind:
       type: string
       enum:

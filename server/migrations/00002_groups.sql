@@ -25,6 +25,8 @@ CREATE TABLE memberships (
     status_changed_at timestamptz NOT NULL,
     -- True from a removal until the next approval, so that a withdrawn request does not erase the removal.
     was_removed boolean NOT NULL DEFAULT false,
+    -- True for a member who was active when the group became public, and so keeps access to its earlier events.
+    was_private_member boolean NOT NULL DEFAULT false,
     PRIMARY KEY (group_id, user_id)
 );
 CREATE INDEX ON memberships (user_id);

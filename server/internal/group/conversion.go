@@ -46,7 +46,7 @@ func (s *Service) convertGroups(ctx context.Context, viewerID uuid.UUID, groups 
 		view.memberPreview = append(view.memberPreview, convertMember(database.ListGroupMembersRow(row)))
 	}
 
-	activities, err := s.db.ListGroupActivities(ctx, database.ListGroupActivitiesParams{GroupIds: groupIDs, Now: s.clock.Now()})
+	activities, err := s.db.ListGroupActivities(ctx, database.ListGroupActivitiesParams{GroupIds: groupIDs, ViewerID: viewerID, Now: s.clock.Now()})
 	if err != nil {
 		return nil, fmt.Errorf("list group activities: %w", err)
 	}

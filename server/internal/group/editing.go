@@ -57,6 +57,11 @@ func (s *Service) UpdateGroup(ctx context.Context, callerID, groupID uuid.UUID, 
 		if err := applyPatch(ctx, queries, callerID, &group, patch); err != nil {
 			return err
 		}
+		if group.Privacy != caller.Group.Privacy {
+			if err := restrictExistingEvents(ctx, queries, group); err != nil {
+				return fmt.Errorf("restrict events of group %s: %w", groupID, err)
+			}
+		}
 		return queries.UpdateGroup(ctx, database.UpdateGroupParams{
 			ID: groupID, Name: group.Name, Description: group.Description, SearchText: group.SearchText, Privacy: group.Privacy,
 			CoverURL: group.CoverURL,
@@ -84,8 +89,20 @@ func (s *Service) DeleteGroup(ctx context.Context, callerID, groupID uuid.UUID) 
 		if err != nil {
 			return err
 		}
+		if err := queries.DetachGroupEvents(ctx, groupID); err != nil {
+			return fmt.Errorf("detach events of group %s: %w", groupID, err)
+		}
 		return queries.DeleteGroup(ctx, groupID)
 	})
+}
+
+// restrictExistingEvents keeps the change to group.Privacy from widening who sees the group's events.
+func restrictExistingEvents(ctx context.Context, queries *database.Queries, group database.Group) error {
+	if group.Privacy == string(apimodel.GroupPrivacyPublic) {
+		// Anyone can join from now on, so membership alone must not reveal the members-only events.
+		return queries.MarkPrivateMembers(ctx, group.ID)
+	}
+	return queries.RestrictGroupEventsToMembers(ctx, group.ID)
 }
 
 func applyPatch(ctx context.Context, queries *database.Queries, callerID uuid.UUID, group *database.Group, patch apimodel.GroupPatch) error {

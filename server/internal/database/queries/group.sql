@@ -43,7 +43,8 @@ SELECT groups.id AS group_id,
 FROM groups
 LEFT JOIN events AS next_event ON next_event.id = (
     SELECT events.id FROM events
-    WHERE events.group_id = groups.id AND events.starts_at > @now AND events.cancelled_at IS NULL
+    JOIN event_viewers ON event_viewers.event_id = events.id AND event_viewers.user_id = @viewer_id
+    WHERE events.group_id = groups.id AND events.ends_at > @now AND events.cancelled_at IS NULL
     ORDER BY events.starts_at
     LIMIT 1
 )

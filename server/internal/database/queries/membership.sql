@@ -6,11 +6,14 @@ INSERT INTO memberships (group_id, user_id, role, status, status_changed_at, was
 VALUES ($1, $2, $3, $4, $5, $6)
 ON CONFLICT (group_id, user_id) DO UPDATE
 SET role = excluded.role, status = excluded.status, status_changed_at = excluded.status_changed_at,
-    was_removed = excluded.was_removed
+    was_removed = excluded.was_removed, was_private_member = false
 RETURNING *;
 
 -- name: SetMembershipRole :exec
 UPDATE memberships SET role = $3 WHERE group_id = $1 AND user_id = $2;
+
+-- name: MarkPrivateMembers :exec
+UPDATE memberships SET was_private_member = true WHERE group_id = $1 AND status = 'active';
 
 -- name: DeleteMembership :exec
 DELETE FROM memberships WHERE group_id = $1 AND user_id = $2;
