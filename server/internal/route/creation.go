@@ -25,8 +25,8 @@ type newRoute struct {
 	id         uuid.UUID
 	line       apimodel.RouteLine
 	sharedName string
-	// sourceRouteID is set for a copy, whose line is already trimmed.
-	sourceRouteID *uuid.UUID
+	// source is set for a copy, whose line is already trimmed.
+	source *apimodel.Route
 }
 
 // CreateRoute saves a bare geometry as a route of userID.
@@ -65,7 +65,7 @@ func (s *Service) CopyRoute(ctx context.Context, userID, routeID uuid.UUID) (api
 	if err != nil || source.Owner.ID == userID {
 		return source, err
 	}
-	route := newRoute{id: uuid.New(), line: source.Line, sharedName: source.Line.Name, sourceRouteID: &routeID}
+	route := newRoute{id: uuid.New(), line: source.Line, sharedName: source.Line.Name, source: &source}
 	if err := s.insertRoute(ctx, userID, route); err != nil {
 		return apimodel.Route{}, err
 	}
@@ -93,14 +93,16 @@ func (s *Service) insertRoute(ctx context.Context, ownerID uuid.UUID, route newR
 	if err != nil {
 		return err
 	}
-	isCopy := route.sourceRouteID != nil
-	err = s.db.CreateRoute(ctx, database.CreateRouteParams{
-		ID: route.id, OwnerID: ownerID, SourceRouteID: route.sourceRouteID, Name: route.line.Name, SharedName: route.sharedName,
+	row := database.CreateRouteParams{
+		ID: route.id, OwnerID: ownerID, Name: route.line.Name, SharedName: route.sharedName,
 		Mode: string(detectMode(route.line)), Line: encodedLine, Preview: preview,
-		StartTrimM: routeline.ChooseTrimM(), EndTrimM: routeline.ChooseTrimM(), IsStartPublic: isCopy, IsEndPublic: isCopy,
-		CreatedAt: s.clock.Now(),
-	})
-	if err != nil {
+		StartTrimM: routeline.ChooseTrimM(), EndTrimM: routeline.ChooseTrimM(), CreatedAt: s.clock.Now(),
+	}
+	if route.source != nil {
+		row.SourceRouteID, row.Mode = &route.source.ID, string(route.source.Mode)
+		row.IsStartPublic, row.IsEndPublic = true, true
+	}
+	if err := s.db.CreateRoute(ctx, row); err != nil {
 		return fmt.Errorf("create route %s: %w", route.id, err)
 	}
 	return nil

@@ -5,6 +5,7 @@ import (
 	"encoding/binary"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -14,7 +15,11 @@ import (
 	"camber/server/internal/routing"
 )
 
-const defaultMaxDetourPercent = 30
+const (
+	defaultMaxDetourPercent = 30
+	// searchTimeout includes the wait in the router's queue, and ends before the app's 15 s request timeout.
+	searchTimeout = 12 * time.Second
+)
 
 // GenerateRoutes returns candidates for input. A request id that has already succeeded gets its stored candidates.
 func (s *Service) GenerateRoutes(ctx context.Context, userID uuid.UUID, input apimodel.RouteGenerationInput) (apimodel.RouteGeneration, error) {
@@ -63,10 +68,8 @@ func (s *Service) findOrGenerateCandidates(ctx context.Context, userID uuid.UUID
 }
 
 func (s *Service) searchRoutes(ctx context.Context, input apimodel.RouteGenerationInput) ([]routing.Route, error) {
-	if err := s.acquireGenerationSlot(ctx); err != nil {
-		return nil, err
-	}
-	defer s.generationSlots.Release(1)
+	ctx, cancel := context.WithTimeout(ctx, searchTimeout)
+	defer cancel()
 
 	viaPoints := make([]geo.Point, len(input.ViaPoints))
 	for index, coordinate := range input.ViaPoints {
@@ -96,6 +99,8 @@ func convertSearchError(err error, mode apimodel.RouteMode) error {
 		return apperror.New(apperror.Unprocessable, "no_loop_found", "no loop through the given points is within 15%% of targetDistanceKm")
 	case errors.Is(err, routing.ErrNoRoute):
 		return apperror.New(apperror.Unprocessable, "no_route_found", "no road connects the given points")
+	case errors.Is(err, context.DeadlineExceeded):
+		return apperror.New(apperror.Unavailable, "generator_busy", "the search did not finish within %s", searchTimeout)
 	default:
 		return fmt.Errorf("generate routes: %w", err)
 	}
