@@ -1,7 +1,10 @@
 import type { RouteTable } from '../types';
 
 export type DriveSessionParamList = {
-  DriveSessionDetail: { sessionId: string };
+  Recorder: undefined;
+  Navigate: undefined;
+  DriveSessionDetail: { sessionId: string; isSummary?: boolean };
+  DriveSessionEditor: { sessionId: string };
 };
 
 export const driveSessionRoutes: RouteTable<DriveSessionParamList> = {};

@@ -1,0 +1,121 @@
+import type { Sample } from '@/domain/apiTypes';
+import { buildFinishedSession } from '@/domain/track/finishedSession';
+import type { MotionFix } from '@/domain/track/segmentSampler';
+import { MIN_SAMPLE_INTERVAL_MS, TrackFilter } from '@/domain/track/trackFilter';
+import { accumulateSample, initialTrackTotals } from '@/domain/track/trackTotals';
+import type { RecordingStatus } from '@/store/recorder.store';
+import { readLocalSamples } from '../sessionSync/sessionTables';
+import type { LocalDatabase } from '../storage/localDatabase';
+import {
+  deleteRecording,
+  queueRecording,
+  readRecording,
+  writeRecording,
+  type RecordingHeader,
+} from './recordingStorage';
+
+const MAX_SESSION_DURATION_MS = 24 * 60 * 60_000;
+const MAX_SESSION_SAMPLE_COUNT = MAX_SESSION_DURATION_MS / MIN_SAMPLE_INTERVAL_MS;
+const MAX_RECENT_SAMPLE_COUNT = 1200;
+// A restart within this time is bridged like a tunnel, in which Android destroys a headless runtime for lack of fixes.
+const MAX_BRIDGED_INTERRUPTION_MS = 15 * 60_000;
+
+/** One session while it is being recorded. Its methods must not be called concurrently. */
+export class Recording {
+  private filter = new TrackFilter();
+  private totals = initialTrackTotals;
+  private unsavedSamples: Sample[] = [];
+  private recentSamples: Sample[] = [];
+  private lastSampleReceivedAtMs: number | null = null;
+  private isInterrupted = false;
+
+  constructor(
+    private readonly database: LocalDatabase,
+    public header: RecordingHeader,
+  ) {}
+
+  /** Returns the recording that an earlier process left for userId, paused if that was long ago. */
+  static async restoreRecording(database: LocalDatabase, userId: string): Promise<Recording | null> {
+    const stored = await readRecording(database, userId);
+    if (!stored) return null;
+    const { savedAtMs, ...header } = stored;
+    const isPaused = header.isPaused || Math.abs(Date.now() - savedAtMs) > MAX_BRIDGED_INTERRUPTION_MS;
+    const recording = new Recording(database, { ...header, isPaused });
+    const samples = await readLocalSamples(database, header.sessionId);
+    recording.countSamples(samples);
+    recording.filter.continueAfter(samples);
+    recording.isInterrupted = !header.isPaused;
+    return recording;
+  }
+
+  getStatus(): RecordingStatus {
+    return {
+      isPaused: this.header.isPaused,
+      isInterrupted: this.isInterrupted,
+      hasStorageError: this.unsavedSamples.length > 0,
+      distanceKm: this.totals.distanceM / 1000,
+      durationMs: this.totals.durationMs,
+      lastSampleReceivedAtMs: this.lastSampleReceivedAtMs,
+      recentSamples: this.recentSamples,
+    };
+  }
+
+  hasCapacityFor({ timestampMs }: MotionFix): boolean {
+    const { sampleCount, startedAtMs } = this.totals;
+    if (sampleCount === 0) return true;
+    return sampleCount < MAX_SESSION_SAMPLE_COUNT && timestampMs - startedAtMs < MAX_SESSION_DURATION_MS;
+  }
+
+  addFix(fix: MotionFix): void {
+    const samples = this.filter.addFix(fix);
+    if (samples.length === 0) return;
+    this.countSamples(samples);
+    this.unsavedSamples.push(...samples);
+    this.lastSampleReceivedAtMs = Date.now();
+  }
+
+  /** Sets the tags that are defined, and keeps the others. */
+  applyTags(tags: SessionTags): void {
+    const current = this.header.tags;
+    const { title = current.title, carId = current.carId, routeId = current.routeId } = tags;
+    this.header = { ...this.header, tags: { title, carId, routeId } };
+  }
+
+  setPaused(isPaused: boolean): void {
+    this.isInterrupted = false;
+    if (isPaused === this.header.isPaused) return;
+    this.header = { ...this.header, isPaused };
+    this.filter = new TrackFilter();
+    this.lastSampleReceivedAtMs = null;
+  }
+
+  /** After a failure the samples stay in memory, and the next call writes them. */
+  async saveChanges(): Promise<void> {
+    await writeRecording(this.database, this.header, this.unsavedSamples);
+    this.unsavedSamples = [];
+  }
+
+  /** Queues the session for upload and returns its id. A session without distance is deleted, and gives null. */
+  async finishSession(): Promise<string | null> {
+    const { userId, sessionId, tags } = this.header;
+    if (this.totals.distanceM === 0) {
+      await deleteRecording(this.database, userId);
+      return null;
+    }
+    await this.saveChanges();
+    const samples = await readLocalSamples(this.database, sessionId);
+    await queueRecording(this.database, userId, buildFinishedSession(sessionId, tags, this.totals, samples));
+    return sessionId;
+  }
+
+  private countSamples(samples: readonly Sample[]): void {
+    const recentSamples = this.recentSamples.slice();
+    for (const sample of samples) {
+      // A long stop must not push the driven line off the map.
+      const isRepeatedStop = sample.speedKmh === 0 && this.totals.lastSample?.speedKmh === 0 && !sample.isSegmentStart;
+      if (!isRepeatedStop) recentSamples.push(sample);
+      this.totals = accumulateSample(this.totals, sample);
+    }
+    this.recentSamples = recentSamples.slice(-MAX_RECENT_SAMPLE_COUNT);
+  }
+}
