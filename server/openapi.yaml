@@ -858,6 +858,108 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Leaderboard'}
         default: {$ref: '#/components/responses/Failure'}
+  /live-drives:
+    post:
+      operationId: startLiveDrive
+      summary: Start the live drive of a group or an event, or return the one that is running.
+      x-rate-limit: mail
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LiveDriveInput'}
+      responses:
+        '201':
+          description: The running drive. The caller takes part in it through `GET /live`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LiveDrive'}
+        default: {$ref: '#/components/responses/Failure'}
+    get:
+      operationId: listLiveDrives
+      summary: List the running drives that the caller may join, newest first.
+      parameters:
+        - {name: groupId, in: query, schema: {type: string, format: uuid}}
+        - {name: eventId, in: query, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of drives.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LiveDrivePage'}
+        default: {$ref: '#/components/responses/Failure'}
+  /live-drives/{id}:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: getLiveDrive
+      summary: Get a running or ended drive.
+      responses:
+        '200':
+          description: The drive.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LiveDrive'}
+        default: {$ref: '#/components/responses/Failure'}
+  /live-drives/{id}/end:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: endLiveDrive
+      summary: End a drive, as its starter or an organizer.
+      responses:
+        '204': {description: The drive has ended.}
+        default: {$ref: '#/components/responses/Failure'}
+  /live-drives/{id}/leave:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    post:
+      operationId: leaveLiveDrive
+      summary: Report that this device left a drive. It also corrects the summary of a drive that has since ended.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LiveDriveLeaveInput'}
+      responses:
+        '204': {description: The device is not in the drive.}
+        default: {$ref: '#/components/responses/Failure'}
+  /live-drives/{id}/participants/{userId}:
+    parameters: [{$ref: '#/components/parameters/Id'}, {$ref: '#/components/parameters/UserId'}]
+    delete:
+      operationId: removeParticipant
+      summary: Remove or decline a participant, as the starter or an organizer. They need admission to return.
+      responses:
+        '204': {description: The participant was removed.}
+        default: {$ref: '#/components/responses/Failure'}
+  /live-drives/{id}/participants/{userId}/admit:
+    parameters: [{$ref: '#/components/parameters/Id'}, {$ref: '#/components/parameters/UserId'}]
+    post:
+      operationId: admitParticipant
+      summary: Admit a waiting participant, as the starter or an organizer.
+      responses:
+        '204': {description: The participant is not waiting any more.}
+        default: {$ref: '#/components/responses/Failure'}
+  /events/{id}/live-drive-summary:
+    parameters: [{$ref: '#/components/parameters/Id'}]
+    get:
+      operationId: getLiveDriveSummary
+      summary: Get the outcome of each car in an event's ended drives.
+      responses:
+        '200':
+          description: The summary, which is empty for a caller who could not have joined.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LiveDriveSummary'}
+        default: {$ref: '#/components/responses/Failure'}
+  /live:
+    get:
+      operationId: connectLiveDrive
+      summary: Open the WebSocket of live drives.
+      description: |
+        The client sends `ClientFrame`s of at most 4 KB, and the server sends `ServerFrame`s, both as JSON text.
+        The server closes a socket that is silent for 60 s, exceeds its frame rate or does not read.
+      responses:
+        '101': {description: The connection is now a WebSocket.}
+        default: {$ref: '#/components/responses/Failure'}
   /media:
     post:
       operationId: uploadMedia
@@ -1764,6 +1866,204 @@ components:
         isOwnEntryHidden:
           type: boolean
           description: Ghost Mode omits the caller from items; ownEntry has the rank that they would have.
+    LiveDriveInput:
+      type: object
+      description: Exactly one of the two ids.
+      properties:
+        groupId: {type: string, format: uuid}
+        eventId: {type: string, format: uuid}
+    LiveDrive:
+      type: object
+      required: [id, title, startedAt, canManage, participantCount, participantPreviews]
+      properties:
+        id: {type: string, format: uuid}
+        groupId: {type: string, format: uuid, description: Also set for the drive of a group's event.}
+        eventId: {type: string, format: uuid}
+        title: {type: string, description: The event's title or the group's name.}
+        startedAt: {type: string, format: date-time}
+        endedAt: {type: string, format: date-time}
+        canManage: {type: boolean, description: Whether the caller is the starter or an organizer.}
+        participantCount: {type: integer, description: Users in Ghost Mode are not counted.}
+        participantPreviews: {type: array, items: {$ref: '#/components/schemas/UserSummary'}}
+    LiveDrivePage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/LiveDrive'}}
+        nextCursor: {type: string}
+    LiveDriveLeaveInput:
+      type: object
+      required: [hasFinished]
+      properties:
+        hasFinished: {type: boolean}
+    LiveDriveOutcome: {type: string, enum: [finished, leftEarly, stillDriving, stale]}
+    LiveDriveSummaryEntry:
+      type: object
+      required: [user, outcome]
+      properties:
+        user: {$ref: '#/components/schemas/UserSummary'}
+        outcome: {$ref: '#/components/schemas/LiveDriveOutcome'}
+    LiveDriveSummary:
+      type: object
+      required: [entries]
+      properties:
+        entries: {type: array, items: {$ref: '#/components/schemas/LiveDriveSummaryEntry'}}
+    ClientFrame:
+      type: object
+      description: |
+        - `join` names one of `groupId`, `eventId` and `liveDriveId`, and takes over from the user's other device or drive.
+        - `rejoin` continues in `liveDriveId` after a lost connection, and never takes over.
+        - `position` also starts or resumes sharing, which `pause` and `finish` stop.
+        - `checkIn` reports arrival at the meeting point.
+        - `alert` and `clearAlert` are idempotent. `alert` is answered with `alertReceipt`.
+      required: [type]
+      properties:
+        type:
+          type: string
+          enum: [join, rejoin, position, checkIn, pause, finish, leave, alert, clearAlert, heartbeat]
+        groupId: {type: string, format: uuid}
+        eventId: {type: string, format: uuid}
+        liveDriveId: {type: string, format: uuid}
+        position: {$ref: '#/components/schemas/LivePositionInput'}
+        alert: {$ref: '#/components/schemas/DriverAlertInput'}
+        alertId: {type: string, format: uuid}
+    LivePositionInput:
+      type: object
+      required: [lat, lon, speedKmh]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lon: {$ref: '#/components/schemas/Longitude'}
+        speedKmh: {type: number, minimum: 0, maximum: 1500}
+        headingDeg: {type: number, minimum: 0, maximum: 360}
+        ts: {type: string, format: date-time, description: By the phone's clock. It only orders positions.}
+        ageMs: {type: integer, minimum: 0, maximum: 43200000, description: Time since the fix.}
+        route: {$ref: '#/components/schemas/RoutePosition'}
+    RoutePosition:
+      type: object
+      required: [routeVersion, routeProgressM, isOffRoute]
+      properties:
+        routeVersion: {type: integer}
+        routeProgressM: {type: number, minimum: 0}
+        isOffRoute: {type: boolean}
+    LivePosition:
+      type: object
+      required: [userId, lat, lon, speedKmh, ts]
+      properties:
+        groupId: {type: string, format: uuid}
+        userId: {type: string, format: uuid}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lon: {$ref: '#/components/schemas/Longitude'}
+        speedKmh: {type: number}
+        headingDeg: {type: number}
+        carLabel: {type: string}
+        ts: {type: string, format: date-time, description: The time of the fix by the server's clock.}
+        route: {$ref: '#/components/schemas/RoutePosition'}
+    CoverageGap:
+      type: object
+      description: A stretch of the route that one car crossed without being heard.
+      required: [userId, routeVersion, startProgressM, endProgressM, durationMs]
+      properties:
+        userId: {type: string, format: uuid}
+        routeVersion: {type: integer}
+        startProgressM: {type: number}
+        endProgressM: {type: number}
+        durationMs: {type: integer}
+    ParticipantStatus: {type: string, enum: [waiting, onTheWay, sharing, paused, finished, left]}
+    Participant:
+      type: object
+      required: [user, status, hasArrived, canManage]
+      properties:
+        user: {$ref: '#/components/schemas/UserSummary'}
+        status: {$ref: '#/components/schemas/ParticipantStatus'}
+        hasArrived: {type: boolean}
+        canManage: {type: boolean}
+        carId: {type: string, format: uuid}
+        carLabel: {type: string}
+        runGroupId: {type: string, format: uuid}
+        role: {$ref: '#/components/schemas/RunGroupRole'}
+    DriverAlertType: {type: string, enum: [wait, hazard, help, regroup]}
+    DriverAlertLocation:
+      type: object
+      required: [lat, lon]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lon: {$ref: '#/components/schemas/Longitude'}
+        route: {$ref: '#/components/schemas/RoutePosition'}
+    DriverAlertInput:
+      type: object
+      required: [id, type]
+      properties:
+        id: {type: string, format: uuid, description: Chosen by the phone.}
+        type: {$ref: '#/components/schemas/DriverAlertType'}
+        location: {$ref: '#/components/schemas/DriverAlertLocation'}
+    DriverAlert:
+      type: object
+      required: [id, type, senderId]
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/DriverAlertType'}
+        senderId: {type: string, format: uuid}
+        location: {$ref: '#/components/schemas/DriverAlertLocation'}
+    ServerFrame:
+      x-go-type: any
+      oneOf:
+        - $ref: '#/components/schemas/SnapshotFrame'
+        - $ref: '#/components/schemas/UpdateFrame'
+        - $ref: '#/components/schemas/PositionFrame'
+        - $ref: '#/components/schemas/AlertReceiptFrame'
+        - $ref: '#/components/schemas/ErrorFrame'
+        - $ref: '#/components/schemas/EmptyFrame'
+    SnapshotFrame:
+      type: object
+      description: The whole drive. It answers `join` and `rejoin`, and follows a change that `update` cannot express.
+      required: [type, liveDriveId, serverTime, participants, positions, coverageGaps, alerts]
+      properties:
+        type: {type: string, enum: [snapshot]}
+        liveDriveId: {type: string, format: uuid}
+        eventVersion: {type: integer}
+        serverTime: {type: string, format: date-time}
+        participants: {type: array, items: {$ref: '#/components/schemas/Participant'}}
+        positions: {type: array, items: {$ref: '#/components/schemas/LivePosition'}}
+        coverageGaps: {type: array, items: {$ref: '#/components/schemas/CoverageGap'}}
+        alerts: {type: array, items: {$ref: '#/components/schemas/DriverAlert'}}
+    UpdateFrame:
+      type: object
+      description: The participants that joined or changed, and every uncleared alert.
+      required: [type, participants, alerts]
+      properties:
+        type: {type: string, enum: [update]}
+        participants: {type: array, items: {$ref: '#/components/schemas/Participant'}}
+        alerts: {type: array, items: {$ref: '#/components/schemas/DriverAlert'}}
+    PositionFrame:
+      type: object
+      description: What is new since the previous frame, at most every 500 ms.
+      required: [type, serverTime, positions]
+      properties:
+        type: {type: string, enum: [position]}
+        serverTime: {type: string, format: date-time}
+        positions: {type: array, items: {$ref: '#/components/schemas/LivePosition'}}
+        coverageGaps: {type: array, items: {$ref: '#/components/schemas/CoverageGap'}}
+    AlertReceiptFrame:
+      type: object
+      description: The server has handled the alert, so the phone stops resending it.
+      required: [type, alertId]
+      properties:
+        type: {type: string, enum: [alertReceipt]}
+        alertId: {type: string, format: uuid}
+    ErrorFrame:
+      type: object
+      required: [type, code, message, isTerminal]
+      properties:
+        type: {type: string, enum: [error]}
+        code: {type: string}
+        message: {type: string}
+        isTerminal: {type: boolean, description: The device is not in the drive and must stop sharing.}
+    EmptyFrame:
+      type: object
+      description: '`waiting` answers the `join` of a user who needs admission, and `heartbeat` answers `heartbeat`.'
+      required: [type]
+      properties:
+        type: {type: string, enum: [waiting, heartbeat]}
     Media:
       type: object
       required: [url]
