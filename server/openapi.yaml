@@ -131,6 +131,12 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/User'}
         default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteCurrentUser
+      summary: Delete the caller's account with its rows and photos.
+      responses:
+        '204': {description: The account is deleted.}
+        default: {$ref: '#/components/responses/Failure'}
   /me/email-confirmation:
     post:
       operationId: sendEmailConfirmation

@@ -7,7 +7,9 @@ import (
 	"camber/server/internal/broadcast"
 	"camber/server/internal/database"
 	"camber/server/internal/feature"
+	"camber/server/internal/media"
 	"camber/server/internal/ratelimit"
+	"camber/server/internal/rsvp"
 )
 
 // Service holds the account rules.
@@ -16,6 +18,8 @@ type Service struct {
 	clock            clockwork.Clock
 	changes          *broadcast.ChangeFeed
 	rateLimiter      *ratelimit.Limiter
+	media            *media.Store
+	rsvps            *rsvp.Canceller
 	publicBaseURL    string
 	passwordHashCost int
 }
@@ -27,6 +31,8 @@ func NewService(dependencies feature.Dependencies, passwordHashCost int) *Servic
 		clock:            dependencies.Clock,
 		changes:          dependencies.Changes,
 		rateLimiter:      dependencies.RateLimiter,
+		media:            dependencies.Media,
+		rsvps:            rsvp.NewCanceller(dependencies),
 		publicBaseURL:    dependencies.Config.PublicBaseURL,
 		passwordHashCost: passwordHashCost,
 	}

@@ -38,3 +38,7 @@ func (h *handlers) UpdateCurrentUser(ctx context.Context, request UpdateCurrentU
 func (h *handlers) SendEmailConfirmation(ctx context.Context, _ SendEmailConfirmationRequestObject) (SendEmailConfirmationResponseObject, error) {
 	return SendEmailConfirmation204Response{}, h.Accounts.SendEmailConfirmation(ctx, getUserID(ctx))
 }
+
+func (h *handlers) DeleteCurrentUser(ctx context.Context, _ DeleteCurrentUserRequestObject) (DeleteCurrentUserResponseObject, error) {
+	return DeleteCurrentUser204Response{}, h.Accounts.DeleteUser(ctx, getUserID(ctx))
+}
