@@ -1,8 +1,168 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import type { Event, EventSummary } from '@/domain/apiTypes';
+import { findRsvp, hasEventEnded } from '@/domain/event';
+import { usePreferencesStore } from '@/store/preferences.store';
+import { logError } from '@/utils/logError';
+import { createSerialQueue } from '@/utils/serialQueue';
+import { hasErrorStatus } from '../api/client';
+import { getEvent, listEvents, reportReadiness } from '../api/events';
 import type { UserScopedService } from '../auth/userScopedService';
 import type { CoreServices } from '../coreServices';
+import { buildReminders } from './eventReminders';
+import { EventStorage } from './eventStorage';
 
-export type EventSyncService = UserScopedService;
+const SYNC_INTERVAL_MS = 2 * 60_000;
+// A drive can run late. This is shorter than the retention of the phone numbers in an organizer's copy.
+const RETENTION_AFTER_END_MS = 24 * 60 * 60_000;
 
-export function createEventSyncService(_core: CoreServices): EventSyncService {
-  return { activate: () => Promise.resolve(), deactivate: () => Promise.resolve() };
+export function getEventQueryKey(eventId: string): readonly ['events', 'detail', string] {
+  return ['events', 'detail', eventId];
+}
+
+function shouldStoreEvent(event: Event): boolean {
+  return (
+    event.rsvpStatus !== undefined && !event.isCancelled && !hasEventEnded(event, Date.now() - RETENTION_AFTER_END_MS)
+  );
+}
+
+/** Keeps the events that the user has an RSVP to on the phone, with a reminder for each. */
+export class EventSyncService implements UserScopedService {
+  private storage: EventStorage | null = null;
+  private unsubscribers: (() => void)[] = [];
+  private readonly enqueue = createSerialQueue();
+
+  constructor(private readonly core: CoreServices) {}
+
+  async activate(userId: string): Promise<void> {
+    const storage = new EventStorage(this.core.database, userId);
+    this.storage = storage;
+    await storage.loadEvents();
+    for (const event of storage.listEvents()) {
+      if (shouldStoreEvent(event))
+        this.core.queryClient.setQueryData(getEventQueryKey(event.id), event, { updatedAt: 0 });
+      else await storage.deleteEvent(event.id);
+    }
+    const timer = setInterval(this.startSync, SYNC_INTERVAL_MS);
+    this.unsubscribers = [
+      () => clearInterval(timer),
+      onlineManager.subscribe(this.startSync),
+      focusManager.subscribe(this.startSync),
+      this.core.device.reminders.subscribeToTaps((pendingLinkPath) =>
+        usePreferencesStore.setState({ pendingLinkPath }),
+      ),
+    ];
+    this.startSync();
+  }
+
+  async deactivate(): Promise<void> {
+    for (const unsubscribe of this.unsubscribers.splice(0)) unsubscribe();
+    const { storage } = this;
+    this.storage = null;
+    await this.enqueue(async () => {
+      await storage?.deleteAllEvents();
+      await this.core.device.reminders.replaceReminders([]);
+    });
+  }
+
+  /** Returns the stored copy without a request. */
+  readEvent(eventId: string): Promise<Event | null> {
+    return this.enqueue(() => Promise.resolve(this.storage?.findEvent(eventId) ?? null));
+  }
+
+  /** Fetches an event, and updates its stored copy and its reminder. */
+  async refreshEvent(eventId: string): Promise<Event> {
+    const { storage } = this;
+    try {
+      const event = await getEvent(this.core.api, eventId);
+      await this.updateCopy(storage, eventId, shouldStoreEvent(event) ? event : null);
+      return event;
+    } catch (error) {
+      if (hasErrorStatus(error, 404)) await this.updateCopy(storage, eventId, null);
+      throw error;
+    }
+  }
+
+  /** Refreshes every event whose stored copy is missing, outdated or no longer listed by the server. */
+  async syncEvents(): Promise<void> {
+    const { storage } = this;
+    if (!storage) return;
+    const summaries = await this.listAttendedEvents();
+    const outdatedEventIds = new Set([...summaries, ...storage.listEvents()].map((event) => event.id));
+    for (const { id, version, rsvpStatus, isCancelled } of summaries) {
+      const copy = storage.findEvent(id);
+      const isCurrent = copy ? copy.version === version && copy.rsvpStatus === rsvpStatus : isCancelled;
+      if (isCurrent && !(copy && isUnreported(copy, storage.userId))) outdatedEventIds.delete(id);
+    }
+    for (const eventId of outdatedEventIds) {
+      if (storage !== this.storage) return;
+      await this.core.queryClient.prefetchQuery({
+        queryKey: getEventQueryKey(eventId),
+        queryFn: () => this.refreshEvent(eventId),
+        staleTime: 0,
+      });
+    }
+  }
+
+  async requestReminderPermission(): Promise<void> {
+    await this.core.device.reminders.requestPermission();
+    await this.enqueue(() => this.scheduleReminders());
+  }
+
+  private readonly startSync = (): void => {
+    if (!focusManager.isFocused()) return;
+    // The permission can have been granted in Settings meanwhile.
+    this.enqueue(() => this.scheduleReminders()).catch(logError('schedule reminders'));
+    if (onlineManager.isOnline()) this.syncEvents().catch(logUnlessUnreachable('sync events'));
+  };
+
+  private async listAttendedEvents(cursor?: string): Promise<EventSummary[]> {
+    const { items, nextCursor } = await listEvents(this.core.api, 'attending', cursor);
+    return nextCursor === undefined ? items : [...items, ...(await this.listAttendedEvents(nextCursor))];
+  }
+
+  /** Stores event, or deletes the copy if it is null. A response that arrives after a sign-out is ignored. */
+  private updateCopy(storage: EventStorage | null, eventId: string, event: Event | null): Promise<void> {
+    return this.enqueue(async () => {
+      if (!storage || storage !== this.storage) return;
+      const copy = storage.findEvent(eventId);
+      if (event && event.version >= (copy?.version ?? 0)) {
+        await storage.saveEvent(event);
+        if (isUnreported(event, storage.userId))
+          this.reportStoredVersion(event).catch(logUnlessUnreachable('report readiness'));
+      } else if (!event && copy) {
+        await storage.deleteEvent(eventId);
+      }
+      await this.scheduleReminders();
+    }).catch(logError('store event'));
+  }
+
+  private async reportStoredVersion({ id, version }: Event): Promise<void> {
+    await reportReadiness(this.core.api, id, { storedEventVersion: version });
+    await this.core.queryClient.invalidateQueries({ queryKey: getEventQueryKey(id) });
+  }
+
+  private async scheduleReminders(): Promise<void> {
+    if (!this.storage) return;
+    await this.core.device.reminders.replaceReminders(
+      buildReminders(this.storage.listEvents(), this.storage.userId, Date.now()),
+    );
+  }
+}
+
+/** Whether the server did not yet know, when it sent event, that userId holds this version. */
+function isUnreported(event: Event, userId: string): boolean {
+  return findRsvp(event, userId)?.readiness?.hasCurrentVersion === false;
+}
+
+/** An unreachable server is expected, and the next sync retries. */
+function logUnlessUnreachable(operationName: string): (error: unknown) => void {
+  return (error) => {
+    if (!hasErrorStatus(error, null)) logError(operationName)(error);
+  };
+}
+
+export function createEventSyncService(core: CoreServices): EventSyncService {
+  // The stored copies replace the saved query cache, which would keep phone numbers for too long.
+  core.queryClient.setQueryDefaults(['events', 'detail'], { meta: { isTransient: true } });
+  return new EventSyncService(core);
 }
