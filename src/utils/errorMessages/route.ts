@@ -1,1 +1,24 @@
-export const routeErrorMessages: Record<string, string> = {};
+export const routeErrorMessages: Record<string, string> = {
+  not_gpx: 'That isn’t a GPX file. Export your route as GPX and try again.',
+  gpx_malformed: 'That GPX file is damaged or cut short. Export it again.',
+  gpx_invalid_coordinate: 'That GPX file has a point that isn’t on the map. Export it again.',
+  gpx_only_waypoints: 'That file has only waypoints, not the roads between them. Export it as a track.',
+  gpx_no_line: 'That GPX file has no track or route in it.',
+  gpx_separate_lines: 'That file holds several routes that don’t join up. Export them one at a time.',
+  gpx_too_large: 'That file is over 20 MB. Export a shorter or simpler track.',
+  too_many_points: 'That route has over 200,000 points. Export a shorter or simpler track.',
+  route_too_short: 'That’s too short to be a route.',
+  route_too_long: 'That’s too long to be one route. Split it into stages.',
+  route_too_short_to_share:
+    'This route is too short to hide its ends. Mark its start and finish as public places first.',
+  route_quota_exceeded: 'You’ve used this week’s 3 free routes.',
+  no_road_data: 'Camber has no road map for this yet. You can still import a GPX file or record a drive.',
+  outside_coverage: 'Camber has no roads for that area yet. Choose a place closer to a road it knows.',
+  no_loop_found: 'There’s no good loop of that length here. Try another distance or start.',
+  no_route_found: 'No route joins those places. Move one of them and try again.',
+  generator_busy: 'Lots of drivers are planning right now. Try again in a moment.',
+  candidate_expired: 'These suggestions have expired. Generate them again.',
+  invalid_receipt: 'The store couldn’t confirm this purchase.',
+  purchase_in_use: 'This subscription belongs to another Camber account. Sign in to that one to use it.',
+  store_unavailable: 'The store isn’t answering. Try again in a moment.',
+};

@@ -1,0 +1,96 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PaywallHero } from '@/components/billing/PaywallHero';
+import { PaywallLinks } from '@/components/billing/PaywallLinks';
+import { PlanOption } from '@/components/billing/PlanOption';
+import { ProBenefits } from '@/components/billing/ProBenefits';
+import { StoreTransactionNotice } from '@/components/billing/StoreTransactionNotice';
+import { Button, Column, IconButton, LightStatusBar, Notice, QueryView, Screen, SkeletonCards } from '@/components/ui';
+import { useBillingPlans, useStoreTransaction } from '@/hooks/billing';
+import { useCloseWithResult } from '@/hooks/screenResult';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { paywallResults } from '@/hooks/useProGate';
+import type { ScreenProps } from '@/navigation/types';
+import type { BillingPlan } from '@/services/device/billing';
+import { spacing, ThemeContext, themes } from '@/theme';
+
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const { isPro } = useCurrentUser();
+  const plansQuery = useBillingPlans();
+  const transaction = useStoreTransaction();
+  const [chosenPlanId, setChosenPlanId] = useState<string | null>(null);
+  const closeWithResult = useCloseWithResult(paywallResults, route.params.requestId);
+
+  const resumeAction = useEffectEvent(() => closeWithResult('unlocked'));
+  useEffect(() => {
+    if (isPro) resumeAction();
+  }, [isPro]);
+
+  function renderOffer(plans: BillingPlan[]): ReactNode {
+    const planId = chosenPlanId ?? plans.at(0)?.id;
+    return (
+      <>
+        {plans.map((plan) => (
+          <PlanOption
+            key={plan.id}
+            plan={plan}
+            isSelected={plan.id === planId}
+            onSelect={() => setChosenPlanId(plan.id)}
+          />
+        ))}
+        {planId === undefined && (
+          <Notice
+            tone="primary"
+            icon="storefront-outline"
+            title="Pro isn’t on sale yet"
+            message="Clubs, events, live drives and your drive log stay free."
+          />
+        )}
+        <StoreTransactionNotice transaction={transaction} />
+        {planId === undefined ? (
+          <Button label="Not now" variant="secondary" onPress={navigation.goBack} />
+        ) : (
+          <Button
+            label="Continue"
+            variant="gradient"
+            isLoading={transaction.isPending}
+            onPress={() => transaction.mutate({ type: 'purchase', planId })}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <ThemeContext value={themes.dark}>
+      <Screen isFullBleed>
+        <LightStatusBar />
+        <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom: bottom }]}>
+          <PaywallHero reason={route.params.reason} />
+          <Column gap="md" style={styles.offer}>
+            <ProBenefits />
+            <QueryView query={plansQuery} skeleton={<SkeletonCards count={2} thumbnailSize={38} />}>
+              {renderOffer}
+            </QueryView>
+          </Column>
+          <PaywallLinks transaction={transaction} />
+        </ScrollView>
+        <IconButton
+          icon="close"
+          label="Close"
+          variant="scrim"
+          style={[styles.close, { top }]}
+          onPress={navigation.goBack}
+        />
+      </Screen>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  offer: { padding: spacing.lg, paddingBottom: spacing.xs },
+  close: { position: 'absolute', left: spacing.lg, marginTop: 6 },
+});
