@@ -283,6 +283,19 @@ paths:
             application/gpx+xml:
               schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Failure'}
+  /routes/{id}/gpx:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: exportRoute
+      summary: Return a route as GPX 1.1, as an rte of at most 250 points and as a complete trk. Needs Pro.
+      responses:
+        '200':
+          description: The GPX file.
+          content:
+            application/gpx+xml:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Failure'}
   /events:
     get:
       operationId: listEvents

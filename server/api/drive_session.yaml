@@ -109,6 +109,19 @@ paths:
             application/gpx+xml:
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Failure' }
+  /routes/{id}/gpx:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: exportRoute
+      summary: Return a route as GPX 1.1, as an rte of at most 250 points and as a complete trk. Needs Pro.
+      responses:
+        '200':
+          description: The GPX file.
+          content:
+            application/gpx+xml:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   parameters:
     SessionCarFilter: { name: carId, in: query, schema: { type: string, format: uuid } }

@@ -8,6 +8,7 @@ import (
 
 	"camber/server/internal/apperror"
 	"camber/server/internal/gpx"
+	"camber/server/internal/routeline"
 )
 
 // ExportSession returns one of the user's sessions as a GPX file.
@@ -28,6 +29,18 @@ func (s *Service) ExportSession(ctx context.Context, userID, sessionID uuid.UUID
 		segments = append(segments, points)
 	}
 	return gpx.EncodeTrack(stored.title, segments)
+}
+
+// ExportRoute returns a route as a GPX file, with its ends trimmed unless the user owns it.
+func (s *Service) ExportRoute(ctx context.Context, userID, routeID uuid.UUID) ([]byte, error) {
+	if err := s.checkExportAccess(ctx, userID); err != nil {
+		return nil, err
+	}
+	line, err := routeline.Load(ctx, s.db.Queries, userID, routeID)
+	if err != nil {
+		return nil, err
+	}
+	return gpx.EncodeRoute(line.Name, line.Geometry)
 }
 
 func (s *Service) checkExportAccess(ctx context.Context, userID uuid.UUID) error {

@@ -43,3 +43,8 @@ func (h *handlers) ExportDriveSession(ctx context.Context, request ExportDriveSe
 	content, err := h.DriveSessions.ExportSession(ctx, getUserID(ctx), request.ID)
 	return ExportDriveSession200ApplicationGpxXMLResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, err
 }
+
+func (h *handlers) ExportRoute(ctx context.Context, request ExportRouteRequestObject) (ExportRouteResponseObject, error) {
+	content, err := h.DriveSessions.ExportRoute(ctx, getUserID(ctx), request.ID)
+	return ExportRoute200ApplicationGpxXMLResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, err
+}
