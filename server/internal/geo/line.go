@@ -1,6 +1,8 @@
 package geo
 
 import (
+	"iter"
+	"math"
 	"sort"
 
 	"github.com/paulmach/orb"
@@ -76,4 +78,36 @@ func (m MeasuredLine) Slice(fromM, toM float64) Line {
 		}
 	}
 	return append(part, m.PointAt(toM))
+}
+
+// Project returns the distance along the line of its nearest approach to point, and the distance from there to point.
+func (m MeasuredLine) Project(point Point) (progressM, distanceM float64) {
+	distanceM = math.Hypot(point.OffsetM(m.Points[0]))
+	for index := 1; index < len(m.Points); index++ {
+		fromX, fromY := point.OffsetM(m.Points[index-1])
+		toX, toY := point.OffsetM(m.Points[index])
+		deltaX, deltaY := toX-fromX, toY-fromY
+		if deltaX == 0 && deltaY == 0 {
+			continue
+		}
+		fraction := min(1, max(0, -(fromX*deltaX+fromY*deltaY)/(deltaX*deltaX+deltaY*deltaY)))
+		if segmentDistanceM := math.Hypot(fromX+deltaX*fraction, fromY+deltaY*fraction); segmentDistanceM < distanceM {
+			progressM = m.DistancesM[index-1] + fraction*(m.DistancesM[index]-m.DistancesM[index-1])
+			distanceM = segmentDistanceM
+		}
+	}
+	return progressM, distanceM
+}
+
+// Sample yields evenly spaced distances, at most maxStepM apart and including both ends, with their points.
+func (m MeasuredLine) Sample(maxStepM float64) iter.Seq2[float64, Point] {
+	return func(yield func(float64, Point) bool) {
+		stepCount := max(1, math.Ceil(m.LengthM()/maxStepM))
+		for step := 0.0; step <= stepCount; step++ {
+			distanceM := m.LengthM() * step / stepCount
+			if !yield(distanceM, m.PointAt(distanceM)) {
+				return
+			}
+		}
+	}
 }

@@ -19,6 +19,12 @@ const (
 	PlaceRoad          PlaceKind = "road"
 )
 
+// Groups of PlaceKind.
+var (
+	SettlementKinds = []PlaceKind{PlaceTown, PlaceVillage}
+	BusinessKinds   = []PlaceKind{PlaceFuel, PlaceFood, PlaceParking, PlaceLandmark}
+)
+
 // Place is a named geographic feature.
 type Place struct {
 	Name string
@@ -26,4 +32,48 @@ type Place struct {
 	Locality string
 	Kind     PlaceKind
 	Point    geo.Point
+}
+
+const (
+	placeCellSizeDeg     = 0.02
+	maxLocalityDistanceM = 8000
+)
+
+// PlaceIndex finds places by position.
+type PlaceIndex struct {
+	gridsByKind map[PlaceKind]geo.Grid[*Place]
+}
+
+// NewPlaceIndex indexes places without copying them.
+func NewPlaceIndex(places []Place) PlaceIndex {
+	gridsByKind := map[PlaceKind]geo.Grid[*Place]{}
+	for index, place := range places {
+		if _, isFound := gridsByKind[place.Kind]; !isFound {
+			gridsByKind[place.Kind] = geo.NewGrid[*Place](placeCellSizeDeg)
+		}
+		gridsByKind[place.Kind].Add(place.Point, &places[index])
+	}
+	return PlaceIndex{gridsByKind: gridsByKind}
+}
+
+// FindNearestPlace returns the nearest place of one of kinds within maxDistanceM of point, or nil.
+func (i PlaceIndex) FindNearestPlace(point geo.Point, maxDistanceM float64, kinds ...PlaceKind) *Place {
+	var nearest *Place
+	for _, kind := range kinds {
+		grid, isFound := i.gridsByKind[kind]
+		if !isFound {
+			continue
+		}
+		for place := range grid.ListNear(point, maxDistanceM) {
+			if distanceM := point.DistanceM(place.Point); distanceM < maxDistanceM {
+				nearest, maxDistanceM = place, distanceM
+			}
+		}
+	}
+	return nearest
+}
+
+// FindLocality returns the settlement that point belongs to, or nil.
+func (i PlaceIndex) FindLocality(point geo.Point) *Place {
+	return i.FindNearestPlace(point, maxLocalityDistanceM, SettlementKinds...)
 }

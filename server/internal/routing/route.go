@@ -34,7 +34,7 @@ type PointToPointRequest struct {
 // Route is a generated candidate.
 type Route struct {
 	geo.DrivingStats
-	// Name is empty if the road data names nothing along the route.
+	// Name uses no place within 1 km of either end. It is empty if the road data names nothing along the route.
 	Name        string
 	Geometry    geo.Line
 	ScenicScore int
@@ -60,6 +60,7 @@ type ElevationSample struct {
 
 // SeasonalClosure is a road of the route that is closed for part of the year.
 type SeasonalClosure struct {
+	RouteProgressM float64
 	// RoadName is empty for an unnamed road.
 	RoadName string
 	// Period is the closed period, such as "Nov-May" or "winter". It is empty if the road data gives none.

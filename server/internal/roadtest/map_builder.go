@@ -1,0 +1,97 @@
+// Package roadtest builds small road graphs and loads real ones, for tests and benchmarks.
+package roadtest
+
+import (
+	"math"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"camber/server/internal/elevation"
+	"camber/server/internal/geo"
+	"camber/server/internal/osm"
+	"camber/server/internal/roadgraph"
+	"camber/server/internal/roadimport"
+)
+
+var origin = geo.Point{46.2, 8.2}
+
+// GetPoint returns the point at a distance from the origin of every test map.
+func GetPoint(eastM, northM float64) geo.Point { return origin.Translate(eastM, northM) }
+
+// TerrainFunc is an elevation.Model over the coordinates of GetPoint.
+type TerrainFunc func(eastM, northM float64) float64
+
+// GetElevationM implements elevation.Model.
+func (f TerrainFunc) GetElevationM(point geo.Point) (float64, bool) {
+	return f(origin.OffsetM(point)), true
+}
+
+// Map is an extract under construction. Ways that share a point share its node.
+type Map struct {
+	osm.Extract
+	// Terrain is nil for a map without elevation data.
+	Terrain        elevation.Model
+	nodeIDsByPoint map[geo.Point]int64
+}
+
+// ParseTags parses "key=value,key=value".
+func ParseTags(text string) osm.Tags {
+	tags := osm.Tags{}
+	for pair := range strings.SplitSeq(text, ",") {
+		key, value, _ := strings.Cut(pair, "=")
+		tags[key] = value
+	}
+	return tags
+}
+
+// GetNodeID returns the id of the node at point.
+func (m *Map) GetNodeID(point geo.Point) int64 {
+	if m.nodeIDsByPoint == nil {
+		m.nodeIDsByPoint = map[geo.Point]int64{}
+	}
+	if m.nodeIDsByPoint[point] == 0 {
+		m.nodeIDsByPoint[point] = int64(len(m.nodeIDsByPoint) + 1)
+	}
+	return m.nodeIDsByPoint[point]
+}
+
+// AddWay adds a way, which is a secondary road unless tags say otherwise, and returns its id.
+func (m *Map) AddWay(tags string, points ...geo.Point) int64 {
+	way := osm.Way{ID: int64(len(m.Highways) + 1), Line: points, Tags: ParseTags("highway=secondary," + tags)}
+	for _, point := range points {
+		way.NodeIDs = append(way.NodeIDs, m.GetNodeID(point))
+	}
+	m.Highways = append(m.Highways, way)
+	return way.ID
+}
+
+// AddNode tags the node at point.
+func (m *Map) AddNode(tags string, point geo.Point) {
+	m.Nodes = append(m.Nodes, osm.Node{ID: m.GetNodeID(point), Point: point, Tags: ParseTags(tags)})
+}
+
+// BuildGraph imports the map.
+func (m *Map) BuildGraph(t testing.TB) *roadgraph.Graph {
+	t.Helper()
+	if m.Terrain == nil {
+		m.Terrain = elevation.TileSet{}
+	}
+	graph, err := roadimport.BuildGraph(&m.Extract, m.Terrain)
+	require.NoError(t, err)
+	return graph
+}
+
+// NewWindingLine returns a sine wave with a wavelength of about 400 m.
+func NewWindingLine(from, to geo.Point, amplitudeM float64) geo.Line {
+	const wavelengthM, pointsPerWave = 400, 12
+	eastM, northM := from.OffsetM(to)
+	lengthM := math.Hypot(eastM, northM)
+	line, pointCount := geo.Line{from}, pointsPerWave*max(1, math.Round(lengthM/wavelengthM))
+	for index := 1.0; index < pointCount; index++ {
+		sideways := amplitudeM * math.Sin(2*math.Pi*index/pointsPerWave) / lengthM
+		line = append(line, from.Interpolate(to, index/pointCount).Translate(-northM*sideways, eastM*sideways))
+	}
+	return append(line, to)
+}
