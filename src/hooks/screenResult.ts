@@ -14,7 +14,8 @@ export class ScreenResults<Result> {
     });
   }
 
-  resolveRequest(requestId: number, result: Result | null): void {
+  resolveRequest(requestId: number | undefined, result: Result | null): void {
+    if (requestId === undefined) return;
     this.resolvers.get(requestId)?.(result);
     this.resolvers.delete(requestId);
   }
@@ -23,7 +24,7 @@ export class ScreenResults<Result> {
 /** Returns the function that closes the screen and hands its result to the caller. */
 export function useCloseWithResult<Result>(
   results: ScreenResults<Result>,
-  requestId: number,
+  requestId: number | undefined,
 ): (result: Result) => void {
   const navigation = useNavigation();
 

@@ -6,14 +6,19 @@ export type RouteFigures = Pick<RouteLine, 'distanceKm' | 'durationMin' | 'curvi
 
 export const routeModeLabels: Record<RouteMode, string> = { loop: 'Round trip', p2p: 'Point to point' };
 
+/** "1,290 m up", or null for a line without climb or elevation data. */
+export function formatClimb(elevationGainM: number | undefined, unit: DistanceUnit): string | null {
+  return elevationGainM ? `${formatMeasurement(measureAltitude(elevationGainM, unit))} up` : null;
+}
+
 /** "40 km · 1 h 5 min · 1,290 m up". A line break falls only between the figures. */
-export function formatRouteFigures(
-  { distanceKm, durationMin, elevationGainM }: RouteFigures,
-  unit: DistanceUnit,
-): string {
-  const figures = [formatDistance(distanceKm, unit), formatDuration(durationMin)];
-  if (elevationGainM) figures.push(`${formatMeasurement(measureAltitude(elevationGainM, unit))} up`);
-  return joinDetails(...figures.map((figure) => figure.replaceAll(' ', '\u00A0')));
+export function formatRouteFigures(route: RouteFigures, unit: DistanceUnit): string {
+  const figures = [
+    formatDistance(route.distanceKm, unit),
+    formatDuration(route.durationMin),
+    formatClimb(route.elevationGainM, unit),
+  ];
+  return joinDetails(...figures.map((figure) => figure?.replaceAll(' ', '\u00A0')));
 }
 
 export function describeSeasonalClosure({ roadName = 'Part of this route', period }: SeasonalClosure): string {

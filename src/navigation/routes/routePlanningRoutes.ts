@@ -5,6 +5,11 @@ import { PaywallScreen } from '@/screens/billing/PaywallScreen';
 import { SubscriptionScreen } from '@/screens/billing/SubscriptionScreen';
 import { LocationPickerScreen } from '@/screens/map/LocationPickerScreen';
 import { LocationSearchScreen } from '@/screens/map/LocationSearchScreen';
+import { RouteDetailScreen } from '@/screens/route/RouteDetailScreen';
+import { RouteGeneratorScreen } from '@/screens/route/RouteGeneratorScreen';
+import { RouteMapScreen } from '@/screens/route/RouteMapScreen';
+import { RouteRenameScreen } from '@/screens/route/RouteRenameScreen';
+import { RoutesScreen } from '@/screens/route/RoutesScreen';
 import type { RouteTable } from '../types';
 
 /** A requestId identifies the caller that awaits the screen's result; see ScreenResults. */
@@ -24,5 +29,10 @@ export const routePlanningRoutes: RouteTable<RoutePlanningParamList> = {
   LocationPicker: { component: LocationPickerScreen },
   LocationSearch: { component: LocationSearchScreen, options: { animation: 'fade' } },
   Paywall: { component: PaywallScreen, options: { animation: 'slide_from_bottom' } },
+  RouteDetail: { component: RouteDetailScreen, path: 'routes/:routeId' },
+  RouteGenerator: { component: RouteGeneratorScreen },
+  RouteMap: { component: RouteMapScreen },
+  RouteRename: { component: RouteRenameScreen },
+  Routes: { component: RoutesScreen, path: 'routes' },
   Subscription: { component: SubscriptionScreen, path: 'subscription' },
 };
