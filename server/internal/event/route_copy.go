@@ -40,7 +40,7 @@ func attachRoute(ctx context.Context, queries *database.Queries, userID uuid.UUI
 	}
 	event.RouteVersion = event.Version
 	measuredLine := geo.Line(line.Geometry).Measure()
-	return saveStops(ctx, queries, event.ID, measuredLine, nil)
+	return saveStops(ctx, queries, event.ID, measuredLine, projectStops(previous.Stops, measuredLine))
 }
 
 // refreshRoute copies the source route again, because its trimming depends on the meeting point. The copy stays as it

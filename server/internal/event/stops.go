@@ -58,3 +58,16 @@ func saveStops(ctx context.Context, queries *database.Queries, eventID uuid.UUID
 	_, err := queries.CreateEventStops(ctx, rows)
 	return err
 }
+
+// projectStops returns those of stops that lie on line, with their progress along it.
+func projectStops(stops []apimodel.EventStop, line geo.MeasuredLine) []apimodel.StopInput {
+	var projectedStops []apimodel.StopInput
+	for _, stop := range stops {
+		if progressM, offsetM := line.Project(geo.Point{stop.Lat, stop.Lon}); offsetM <= maxStopOffsetM {
+			projectedStops = append(projectedStops, apimodel.StopInput{
+				Kind: stop.Kind, Name: stop.Name, DurationMin: stop.DurationMin, RouteProgressM: progressM,
+			})
+		}
+	}
+	return projectedStops
+}
