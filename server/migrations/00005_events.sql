@@ -126,7 +126,10 @@ CROSS JOIN users
 WHERE events.visibility <> 'members'
     OR EXISTS (
         SELECT 1 FROM memberships
+        JOIN groups ON groups.id = memberships.group_id
         WHERE memberships.group_id = events.group_id AND memberships.user_id = users.id AND memberships.status = 'active'
+            -- Anyone can join a group that has become public, which must not reveal its earlier events.
+            AND (groups.privacy = 'private' OR memberships.was_private_member OR memberships.role <> 'member')
     )
     OR (events.group_id IS NULL AND (
         events.creator_id = users.id
