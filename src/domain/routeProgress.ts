@@ -19,6 +19,8 @@ export interface RouteProgress {
   isOffRoute: boolean;
   /** Whether the car has driven in the first half of the route, beyond the start zone. */
   hasDeparted: boolean;
+  /** Whether the car has been on the route before its finish zone. Passing the end without that is no finish. */
+  canFinish: boolean;
   hasFinished: boolean;
   position: LatLon | null;
   /** Ordered by cost. Empty until the car first reaches the route. */
@@ -34,6 +36,7 @@ export const initialRouteProgress: RouteProgress = {
   routeProgressM: 0,
   isOffRoute: true,
   hasDeparted: false,
+  canFinish: false,
   hasFinished: false,
   position: null,
   hypotheses: [],
@@ -41,7 +44,8 @@ export const initialRouteProgress: RouteProgress = {
 
 const MATCH_RADIUS_M = 60;
 const FINISH_RADIUS_M = 50;
-const START_ZONE_M = 500;
+// The length of the start zone and of the finish zone.
+const END_ZONE_M = 500;
 const MIN_MOVING_SPEED_MPS = 2;
 // A parked receiver drifts by less than this.
 const MIN_STATIONARY_STEP_M = 30;
@@ -75,8 +79,9 @@ export function advanceRouteProgress(route: RouteIndex, previous: RouteProgress,
   return {
     routeProgressM,
     isOffRoute: unmatchedFixCount >= OFF_ROUTE_FIX_COUNT,
-    hasDeparted: routeProgressM > getStartZoneM(route) && (previous.hasDeparted || routeProgressM <= route.lengthM / 2),
-    hasFinished: routeProgressM >= route.lengthM - FINISH_RADIUS_M,
+    hasDeparted: routeProgressM > getEndZoneM(route) && (previous.hasDeparted || routeProgressM <= route.lengthM / 2),
+    canFinish: previous.canFinish || routeProgressM < route.lengthM - getEndZoneM(route),
+    hasFinished: previous.canFinish && routeProgressM >= route.lengthM - FINISH_RADIUS_M,
     position,
     hypotheses,
   };
@@ -93,15 +98,15 @@ function measureMovement(previousPosition: LatLon | null, fix: LocationFix): Mov
   return { distanceM, headingDeg: measuredHeadingDeg ?? calculateBearingDeg(previousPosition, toLatLon(fix)) };
 }
 
-function getStartZoneM(route: RouteIndex): number {
-  return Math.min(START_ZONE_M, route.lengthM / 4);
+function getEndZoneM(route: RouteIndex): number {
+  return Math.min(END_ZONE_M, route.lengthM / 4);
 }
 
 /** The end of a loop is also its start, which is where a car that has not departed is. */
 function resolveLoopEnd(route: RouteIndex, previous: RouteProgress, routeProgressM: number): number {
-  const startZoneM = getStartZoneM(route);
-  if (previous.hasDeparted || routeProgressM < route.lengthM - startZoneM) return routeProgressM;
-  const isLoop = calculateDistanceM(route.points[0], route.points[route.points.length - 1]) < startZoneM;
+  const endZoneM = getEndZoneM(route);
+  if (previous.hasDeparted || routeProgressM < route.lengthM - endZoneM) return routeProgressM;
+  const isLoop = calculateDistanceM(route.points[0], route.points[route.points.length - 1]) < endZoneM;
   return isLoop ? 0 : routeProgressM;
 }
 

@@ -1,0 +1,40 @@
+import { KMH_PER_MPS } from '@/utils/units';
+import { matchRouteVersion, type DrivePlan } from './drivePlan';
+import type { CarPosition, Participation } from './participation';
+
+/** A car that has missed this many milliseconds of positions is somewhere beyond its last one. */
+export const MAX_CURRENT_POSITION_AGE_MS = 5000;
+// GPS noise must not swap two cars that drive or park close together.
+const OVERTAKE_MARGIN_M = 20;
+// Cars lose signal at slightly different points of the same stretch.
+const SILENT_OVERTAKE_MARGIN_M = 300;
+
+/** Positions are up to 3 s apart in age, so each is advanced to nowMs. Returns null for a car that is not on plan's route. */
+export function estimateProgressM(
+  plan: DrivePlan | null,
+  position: CarPosition | undefined,
+  nowMs: number,
+): number | null {
+  const route = matchRouteVersion(plan, position?.route);
+  if (!position || !route) return null;
+  const ageMs = Math.min(MAX_CURRENT_POSITION_AGE_MS, Math.max(0, nowMs - position.timeMs));
+  return route.routeProgressM + (route.isOffRoute ? 0 : (position.speedKmh / KMH_PER_MPS) * (ageMs / 1000));
+}
+
+/** Returns the cars on the route, front first. A car moves up only when it is clearly past the one before it. */
+export function updateRoadOrder({ plan, positions, roadOrder }: Participation, nowMs: number): string[] {
+  const cars: { userId: string; overtakeProgressM: number }[] = [];
+  for (const userId of new Set([...roadOrder, ...Object.keys(positions)])) {
+    const position = positions[userId];
+    const progressM = estimateProgressM(plan, position, nowMs);
+    if (!position || progressM === null) continue;
+    let index = cars.length;
+    while (index > 0 && progressM > cars[index - 1].overtakeProgressM) index--;
+    const isCurrent = nowMs - position.timeMs <= MAX_CURRENT_POSITION_AGE_MS;
+    cars.splice(index, 0, {
+      userId,
+      overtakeProgressM: progressM + (isCurrent ? OVERTAKE_MARGIN_M : SILENT_OVERTAKE_MARGIN_M),
+    });
+  }
+  return cars.map(({ userId }) => userId);
+}

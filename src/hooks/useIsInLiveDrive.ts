@@ -1,0 +1,5 @@
+import { useLiveDriveStore } from '@/store/liveDrive.store';
+
+export function useIsInLiveDrive(): boolean {
+  return useLiveDriveStore(({ participation }) => participation !== null);
+}
