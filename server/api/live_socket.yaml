@@ -80,7 +80,6 @@ components:
         status: { $ref: '#/components/schemas/ParticipantStatus' }
         hasArrived: { type: boolean }
         canManage: { type: boolean }
-        carId: { type: string, format: uuid }
         carLabel: { type: string }
         runGroupId: { type: string, format: uuid }
         role: { $ref: '#/components/schemas/RunGroupRole' }

@@ -126,7 +126,6 @@ func (d *driveState) convertParticipant(row database.ListParticipantsRow, canMan
 			Status:     apimodel.ParticipantStatus(row.Status),
 			HasArrived: row.CheckedInAt != nil,
 			CanManage:  canManage,
-			CarID:      row.CarID,
 			CarLabel:   row.CarModel,
 			RunGroupID: row.RunGroupID,
 			Role:       role,

@@ -50,7 +50,7 @@ WHERE live_drive_id = @live_drive_id AND is_joined;
 -- The car is the one in the RSVP, or else the first in the garage.
 SELECT participants.user_id, participants.auth_token_id, participants.status, participants.is_joined,
     participants.is_admitted, users.display_name, users.avatar_url, rsvps.run_group_id, rsvps.run_group_role,
-    rsvps.checked_in_at, cars.id AS car_id, cars.model AS car_model
+    rsvps.checked_in_at, cars.model AS car_model
 FROM live_drive_participants AS participants
 JOIN live_drives ON live_drives.id = participants.live_drive_id
 JOIN users ON users.id = participants.user_id
