@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { exportGpx } from '@/services/api/driveSessions';
+import { showErrorToast } from '@/services/feedback';
 import { buildFileName } from '@/utils/fileName';
 import { useProGate } from './useProGate';
 import { useServices } from './useServices';
@@ -14,7 +15,7 @@ interface GpxSource {
 export function useExportGpx(): { exportGpx: (source: GpxSource) => void; isExporting: boolean } {
   const { api, device } = useServices();
   const runWithPro = useProGate();
-  const { mutate, isPending } = useMutation({
+  const { mutateAsync, isPending } = useMutation({
     mutationFn: async ({ resource, id, name }: GpxSource) =>
       device.shareSheet.shareFile({
         fileName: buildFileName(name, 'gpx'),
@@ -22,6 +23,10 @@ export function useExportGpx(): { exportGpx: (source: GpxSource) => void; isExpo
         uti: 'com.topografix.gpx',
         content: await exportGpx(api, resource, id),
       }),
+    meta: { hasInlineError: true },
   });
-  return { exportGpx: (source) => runWithPro('gpxExport', () => mutate(source)), isExporting: isPending };
+  return {
+    exportGpx: (source) => void runWithPro('gpxExport', () => mutateAsync(source)).catch(showErrorToast),
+    isExporting: isPending,
+  };
 }

@@ -16,7 +16,7 @@ const INNER_HEIGHT = PLOT_HEIGHT - PLOT_PADDING.top - PLOT_PADDING.bottom;
 interface AreaChartProps<Point extends ChartPoint> {
   title: string;
   unit: string;
-  distanceUnit: string;
+  xUnit: string;
   color: string;
   /** Ordered by x, from 0. Memoize them. */
   points: readonly Point[];
@@ -28,7 +28,7 @@ interface AreaChartProps<Point extends ChartPoint> {
 
 /** A card with a graph that can be scrubbed. It is absent if the points span no range of x. */
 export function AreaChart<Point extends ChartPoint>(props: AreaChartProps<Point>): ReactNode {
-  const { title, unit, distanceUnit, color, points, fractionDigitCount = 0, onScrub } = props;
+  const { title, unit, xUnit, color, points, fractionDigitCount = 0, onScrub } = props;
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [cursor, setCursor] = useState<Point | null>(null);
@@ -61,7 +61,7 @@ export function AreaChart<Point extends ChartPoint>(props: AreaChartProps<Point>
     .onUpdate(({ x }) => moveCursor(x))
     .onFinalize(() => moveCursor(null));
 
-  const readout = cursor ? `${formatValue(cursor.y)} at ${formatNumber(cursor.x, 1)} ${distanceUnit}` : undefined;
+  const readout = cursor ? `${formatValue(cursor.y)} at ${formatNumber(cursor.x, 1)} ${xUnit}` : undefined;
   const cursorFraction = cursor ? (cursor.y - yTicks[0]) / (yTicks[yTicks.length - 1] - yTicks[0]) : 0;
   return (
     <Card style={styles.card}>
@@ -75,7 +75,7 @@ export function AreaChart<Point extends ChartPoint>(props: AreaChartProps<Point>
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         >
           {innerWidth > 0 && (
-            <AreaPlot points={plottedPoints} yTicks={yTicks} distanceUnit={distanceUnit} color={color} width={width} />
+            <AreaPlot points={plottedPoints} yTicks={yTicks} xUnit={xUnit} color={color} width={width} />
           )}
           {cursor && (
             <View style={[styles.cursor, { left: PLOT_PADDING.left + (cursor.x / maxX) * innerWidth }]}>

@@ -14,19 +14,13 @@ const X_LABEL_HALF_WIDTH = 20;
 interface AreaPlotProps {
   points: ChartPoint[];
   yTicks: number[];
-  distanceUnit: string;
+  xUnit: string;
   color: string;
   width: number;
 }
 
 /** Memoized, so that scrubbing moves only the cursor above it. */
-export const AreaPlot = memo(function AreaPlot({
-  points,
-  yTicks,
-  distanceUnit,
-  color,
-  width,
-}: AreaPlotProps): ReactNode {
+export const AreaPlot = memo(function AreaPlot({ points, yTicks, xUnit, color, width }: AreaPlotProps): ReactNode {
   const theme = useTheme();
   const gradientId = useId();
   const maxX = points[points.length - 1].x;
@@ -57,7 +51,7 @@ export const AreaPlot = memo(function AreaPlot({
         {...frame}
         crossAxis={false}
         tickValues={xTicks}
-        tickFormat={(tick: number) => (tick === xTicks.at(-1) ? `${tick} ${distanceUnit}` : String(tick))}
+        tickFormat={(tick: number) => (tick === xTicks.at(-1) ? `${tick} ${xUnit}` : String(tick))}
         style={buildAxisStyle(theme, false)}
       />
       <VictoryArea

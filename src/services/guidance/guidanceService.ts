@@ -82,7 +82,10 @@ export class GuidanceService implements UserScopedService {
       (previous, fix) => advanceRouteProgress(routeIndex, previous, fix),
       checkpoint.progress,
     );
-    const fix = fixes[fixes.length - 1];
+    const latestFix = fixes[fixes.length - 1];
+    // A stopped car reports no heading, but still points the way it did.
+    const headingDeg = latestFix.headingDeg ?? useGuidanceStore.getState().guidance?.fix?.headingDeg ?? null;
+    const fix = { ...latestFix, headingDeg };
     const instruction = buildInstruction(routeIndex, cues, progress, fix);
     const remainingFraction = progress.hasFinished ? 0 : 1 - progress.routeProgressM / routeIndex.lengthM;
     useGuidanceStore.setState({ guidance: { route, fix, instruction, remainingFraction } });

@@ -1,5 +1,5 @@
 import type { Sample } from '@/domain/apiTypes';
-import { buildFinishedSession } from '@/domain/track/finishedSession';
+import { buildFinishedSession, type SessionTags } from '@/domain/track/finishedSession';
 import type { MotionFix } from '@/domain/track/segmentSampler';
 import { MIN_SAMPLE_INTERVAL_MS, TrackFilter } from '@/domain/track/trackFilter';
 import { accumulateSample, initialTrackTotals } from '@/domain/track/trackTotals';
