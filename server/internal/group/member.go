@@ -84,7 +84,11 @@ func (s *Service) leaveGroup(ctx context.Context, queries *database.Queries, cal
 	case caller.IsOwner():
 		return errOwnershipTransferRequired
 	}
-	return queries.DeleteMembership(ctx, database.DeleteMembershipParams{GroupID: caller.Group.ID, UserID: caller.Membership.UserID})
+	groupID, userID := caller.Group.ID, caller.Membership.UserID
+	if err := queries.DeleteMembership(ctx, database.DeleteMembershipParams{GroupID: groupID, UserID: userID}); err != nil {
+		return fmt.Errorf("delete membership of user %s in group %s: %w", userID, groupID, err)
+	}
+	return s.rsvps.CancelFutureInGroup(ctx, queries, groupID, userID)
 }
 
 func (s *Service) removeActiveMember(ctx context.Context, queries *database.Queries, caller, target groupaccess.Access) error {
@@ -101,6 +105,9 @@ func (s *Service) removeActiveMember(ctx context.Context, queries *database.Quer
 	}
 	if _, err := s.saveStatus(ctx, queries, target.Membership, groupaccess.StatusRemoved); err != nil {
 		return fmt.Errorf("remove user %s from group %s: %w", target.Membership.UserID, target.Group.ID, err)
+	}
+	if err := s.rsvps.CancelFutureInGroup(ctx, queries, target.Group.ID, target.Membership.UserID); err != nil {
+		return err
 	}
 	return s.notifyMember(ctx, queries, target, apimodel.NotificationKindMemberRemoved, &notification.Mail{
 		Subject: "You were removed from " + target.Group.Name,

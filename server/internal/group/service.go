@@ -8,6 +8,7 @@ import (
 	"camber/server/internal/database"
 	"camber/server/internal/feature"
 	"camber/server/internal/notification"
+	"camber/server/internal/rsvp"
 )
 
 // Service holds the rules for groups and memberships.
@@ -16,6 +17,7 @@ type Service struct {
 	clock    clockwork.Clock
 	changes  *broadcast.ChangeFeed
 	notifier *notification.Notifier
+	rsvps    *rsvp.Canceller
 }
 
 // NewService returns a Service.
@@ -25,5 +27,6 @@ func NewService(dependencies feature.Dependencies) *Service {
 		clock:    dependencies.Clock,
 		changes:  dependencies.Changes,
 		notifier: notification.NewNotifier(dependencies),
+		rsvps:    rsvp.NewCanceller(dependencies),
 	}
 }
