@@ -28,30 +28,34 @@ type GroupFixture struct {
 	SignedOut *Client
 }
 
-// NewGroupFixture creates a GroupFixture. In a public group, Pending is a removed member who has asked to return.
+// NewGroupFixture signs up the clients of a GroupFixture and creates its group.
 func (s *Server) NewGroupFixture(t testing.TB, privacy apimodel.GroupPrivacy) GroupFixture {
 	t.Helper()
-	owner := s.SignUp(t, "Owner")
-	fixture := GroupFixture{
-		GroupID:   owner.CreateGroup(t, privacy),
-		Owner:     owner,
+	return GroupFixture{
+		Owner:     s.SignUp(t, "Owner"),
 		Organizer: s.SignUp(t, "Organizer"),
 		Member:    s.SignUp(t, "Member"),
 		Pending:   s.SignUp(t, "Pending"),
 		Removed:   s.SignUp(t, "Removed"),
 		NonMember: s.SignUp(t, "Non-member"),
 		SignedOut: s.NewSignedOutClient(),
-	}
-	owner.AddOrganizer(t, fixture.GroupID, fixture.Organizer)
-	owner.AddMember(t, fixture.GroupID, fixture.Member)
-	owner.AddMember(t, fixture.GroupID, fixture.Removed)
-	owner.RemoveMember(t, fixture.GroupID, fixture.Removed)
+	}.WithNewGroup(t, privacy)
+}
+
+// WithNewGroup returns the same clients in a new group. If it is public, Pending is a removed member who asked to return.
+func (f GroupFixture) WithNewGroup(t testing.TB, privacy apimodel.GroupPrivacy) GroupFixture {
+	t.Helper()
+	f.GroupID = f.Owner.CreateGroup(t, privacy)
+	f.Owner.AddOrganizer(t, f.GroupID, f.Organizer)
+	f.Owner.AddMember(t, f.GroupID, f.Member)
+	f.Owner.AddMember(t, f.GroupID, f.Removed)
+	f.Owner.RemoveMember(t, f.GroupID, f.Removed)
 	if privacy == apimodel.GroupPrivacyPublic {
-		owner.AddMember(t, fixture.GroupID, fixture.Pending)
-		owner.RemoveMember(t, fixture.GroupID, fixture.Pending)
+		f.Owner.AddMember(t, f.GroupID, f.Pending)
+		f.Owner.RemoveMember(t, f.GroupID, f.Pending)
 	}
-	fixture.Pending.JoinGroup(t, fixture.GroupID)
-	return fixture
+	f.Pending.JoinGroup(t, f.GroupID)
+	return f
 }
 
 // GetMemberPath returns the API path of user's membership of groupID.
@@ -64,6 +68,18 @@ func (c *Client) CreateGroup(t testing.TB, privacy apimodel.GroupPrivacy) uuid.U
 	t.Helper()
 	input := apimodel.GroupInput{Name: GroupName, Description: new(GroupDescription), Privacy: privacy}
 	return Decode[apimodel.Group](t, c.Send(t, http.MethodPost, "/groups", input)).ID
+}
+
+// GetGroup returns what the client may see of groupID.
+func (c *Client) GetGroup(t testing.TB, groupID uuid.UUID) apimodel.Group {
+	t.Helper()
+	return Decode[apimodel.Group](t, c.Get(t, "/groups/"+groupID.String()))
+}
+
+// UpdateGroup applies patch to a group that the client owns.
+func (c *Client) UpdateGroup(t testing.TB, groupID uuid.UUID, patch apimodel.GroupPatch) apimodel.Group {
+	t.Helper()
+	return Decode[apimodel.Group](t, c.Send(t, http.MethodPatch, "/groups/"+groupID.String(), patch))
 }
 
 // JoinGroup joins groupID, or asks to.

@@ -21,6 +21,7 @@
     <ul>
       <li>A group that you own passes to its longest-serving organizer, or else member. It is deleted if nobody else is in it.</li>
       <li>Events that you created for a group stay, with their copy of the route, but without your name or photos.</li>
+      <li>An event without a group passes to the first other driver who signed up. It is deleted if there is none.</li>
       <li>Copies that other drivers saved of your shared routes stay with them.</li>
       <li>Reports already e-mailed to us stay in our mailbox.</li>
     </ul>

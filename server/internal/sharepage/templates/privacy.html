@@ -21,7 +21,7 @@
   <section>
     <h3>Live drives</h3>
     <p>While you share your location in a live drive, the others in that drive see your position, speed, heading and car. A banner shows for as long as you share. Camber saves that you took part, how you finished, and any signal you send, with the place you sent it from.</p>
-    <p class="muted">Positions stay in the server’s memory and are gone when the drive ends. A signal is kept until it is cleared or the drive ends.</p>
+    <p class="muted">The server holds positions only in memory. Positions and signals are gone when the drive ends; that you took part is kept until you delete your account.</p>
   </section>
   <section>
     <h3>Routes</h3>
@@ -58,7 +58,7 @@
 <div class="card prose">
   <ul>
     <li><strong>Mapbox</strong> draws the maps. It gets your network address and the areas that you view or download.</li>
-    <li><strong>Apple or Google</strong> takes payment for Pro. Camber gets the receipt, never your payment details.</li>
+    <li><strong>Apple or Google</strong> takes payment for Pro. Camber keeps the receipt while the subscription lasts, and never gets your payment details.</li>
     <li><strong>Our e-mail provider</strong> delivers the e-mails that Camber sends you.</li>
   </ul>
 </div>
