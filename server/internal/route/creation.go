@@ -1,6 +1,7 @@
 package route
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -53,7 +54,7 @@ func (s *Service) ImportRoute(ctx context.Context, userID uuid.UUID, file io.Rea
 	if err != nil {
 		return apimodel.Route{}, err
 	}
-	name, sharedName := chooseImportNames(path, fileName, getDefaultName(line))
+	name, sharedName := chooseImportNames(path, fileName, cmp.Or(s.router.NameLine(line.Geometry), getDefaultName(line)))
 	line.Name = name
 	return s.saveRoute(ctx, userID, newRoute{id: uuid.New(), line: line, sharedName: sharedName})
 }

@@ -42,6 +42,6 @@ func (s *Service) GetRoadCoverage() apimodel.RoadCoverage {
 	if s.graph == nil {
 		return apimodel.RoadCoverage{}
 	}
-	southWest, northEast := geo.Point{-85, -180}, geo.Point{85, 180}
+	southWest, northEast := s.graph.SouthWest, s.graph.NorthEast
 	return apimodel.RoadCoverage{Bounds: []float64{southWest.Lon(), southWest.Lat(), northEast.Lon(), northEast.Lat()}}
 }
