@@ -17,7 +17,7 @@ const (
 	maxCornerDeg  = 115
 	minCornerLegM = 40
 
-	maxScoreDegPerKm     = 900
+	maxScoreDegPerKm     = 750
 	defaultSpeedKmh      = 72
 	delaySecondsPerDeg   = 0.07
 	kmhPerMeterPerSecond = 3.6

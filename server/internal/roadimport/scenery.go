@@ -29,11 +29,11 @@ const (
 
 // sceneryRules give the points that a road earns within radiusM of each kind of feature.
 var sceneryRules = [...]struct{ radiusM, score float64 }{
-	sceneryForest:    {radiusM: 50, score: 50},
-	sceneryWater:     {radiusM: 200, score: 50},
-	sceneryCoast:     {radiusM: 400, score: 80},
-	sceneryViewpoint: {radiusM: 500, score: 50},
-	sceneryPass:      {radiusM: 1000, score: 70},
+	sceneryForest:    {radiusM: 50, score: 45},
+	sceneryWater:     {radiusM: 200, score: 35},
+	sceneryCoast:     {radiusM: 400, score: 70},
+	sceneryViewpoint: {radiusM: 500, score: 30},
+	sceneryPass:      {radiusM: 1000, score: 50},
 }
 
 // sceneryRaster holds, per cell, one bit for each sceneryKind that is near.

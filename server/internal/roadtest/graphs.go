@@ -32,12 +32,12 @@ func NewGridGraph(t testing.TB) *roadgraph.Graph {
 	for column := range gridSideCount {
 		for row := range gridSideCount {
 			village, amplitudeM := GetVillagePoint(column, row), float64(25+5*((column+2*row)%5))
-			roads.AddNode(fmt.Sprintf("place=village,name=Village %c%d", 'A'+column, row+1), village)
+			roads.AddNode(osm.Tags{"place": "village", "name": fmt.Sprintf("Village %c%d", 'A'+column, row+1)}, village)
 			if column > 0 {
-				roads.AddWay(fmt.Sprintf("name=Road %d", row+1), NewWindingLine(GetVillagePoint(column-1, row), village, amplitudeM)...)
+				roads.AddRoad(fmt.Sprintf("name=Road %d", row+1), NewWindingLine(GetVillagePoint(column-1, row), village, amplitudeM)...)
 			}
 			if row > 0 {
-				roads.AddWay(fmt.Sprintf("name=Road %c", 'A'+column), NewWindingLine(GetVillagePoint(column, row-1), village, amplitudeM)...)
+				roads.AddRoad(fmt.Sprintf("name=Road %c", 'A'+column), NewWindingLine(GetVillagePoint(column, row-1), village, amplitudeM)...)
 			}
 		}
 	}

@@ -28,12 +28,11 @@ func (f TerrainFunc) GetElevationM(point geo.Point) (float64, bool) {
 	return f(origin.OffsetM(point)), true
 }
 
-// Map is an extract under construction. Ways that share a point share its node.
+// Map is an extract under construction.
 type Map struct {
-	osm.Extract
+	osm.Builder
 	// Terrain is nil for a map without elevation data.
-	Terrain        elevation.Model
-	nodeIDsByPoint map[geo.Point]int64
+	Terrain elevation.Model
 }
 
 // ParseTags parses "key=value,key=value".
@@ -46,30 +45,9 @@ func ParseTags(text string) osm.Tags {
 	return tags
 }
 
-// GetNodeID returns the id of the node at point.
-func (m *Map) GetNodeID(point geo.Point) int64 {
-	if m.nodeIDsByPoint == nil {
-		m.nodeIDsByPoint = map[geo.Point]int64{}
-	}
-	if m.nodeIDsByPoint[point] == 0 {
-		m.nodeIDsByPoint[point] = int64(len(m.nodeIDsByPoint) + 1)
-	}
-	return m.nodeIDsByPoint[point]
-}
-
-// AddWay adds a way, which is a secondary road unless tags say otherwise, and returns its id.
-func (m *Map) AddWay(tags string, points ...geo.Point) int64 {
-	way := osm.Way{ID: int64(len(m.Highways) + 1), Line: points, Tags: ParseTags("highway=secondary," + tags)}
-	for _, point := range points {
-		way.NodeIDs = append(way.NodeIDs, m.GetNodeID(point))
-	}
-	m.Highways = append(m.Highways, way)
-	return way.ID
-}
-
-// AddNode tags the node at point.
-func (m *Map) AddNode(tags string, point geo.Point) {
-	m.Nodes = append(m.Nodes, osm.Node{ID: m.GetNodeID(point), Point: point, Tags: ParseTags(tags)})
+// AddRoad adds a way, which is a secondary road unless tags say otherwise, and returns its id.
+func (m *Map) AddRoad(tags string, points ...geo.Point) int64 {
+	return m.AddWay(ParseTags("highway=secondary,"+tags), points)
 }
 
 // BuildGraph imports the map.

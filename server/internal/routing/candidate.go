@@ -17,8 +17,6 @@ const (
 	minRelativeRating = 0.7
 	// ratingLossPerRepeatedShare makes 10% of repeated road cost a fifth of the rating.
 	ratingLossPerRepeatedShare = 2
-	// One-way streets and turn restrictions can force a route around a block within endZoneLengthM of its ends.
-	endZoneLengthM = 1000
 )
 
 // candidate is a path from the start of a search to its end.
@@ -64,29 +62,10 @@ func (s *search) evaluatePath(arcs []int32, limits constraints) (candidate, bool
 		}
 		s.drivenEdges.add(edgeIndex)
 	}
-	found.rating = weightedScore / found.lengthM * (1 - ratingLossPerRepeatedShare*repeatedWithAccessM/found.lengthM)
+	found.rating = weightedScore / found.lengthM * (1 - ratingLossPerRepeatedShare*max(repeatedWithAccessM, s.measureRetracedM(arcs))/found.lengthM)
 	isValid := found.lengthM >= limits.minLengthM && found.lengthM <= limits.maxLengthM && found.motorwayM <= limits.maxMotorwayM &&
 		repeatedM <= maxRepeatedShare*found.lengthM && repeatedWithAccessM <= maxRepeatedShareWithAccess*found.lengthM
 	return found, isValid && !s.hasTurnaround(found, limits)
-}
-
-func (s *search) hasTurnaround(route candidate, limits constraints) bool {
-	var progressM float32
-	s.visitedNodes.clear()
-	for index, arc := range route.arcs[:len(route.arcs)-1] {
-		fromM, toM := s.getDrivenRangeM(route.arcs, index)
-		progressM += toM - fromM
-		node := s.GetEndNode(s.arcs[arc].edge)
-		if previousM := s.progressByNodeM[node]; s.visitedNodes.contains(node) && progressM-previousM < limits.minCycleLengthM {
-			isForced := previousM < limits.viaLengthM || progressM < endZoneLengthM || previousM > route.lengthM-endZoneLengthM
-			if !isForced {
-				return true
-			}
-		}
-		s.visitedNodes.add(node)
-		s.progressByNodeM[node] = progressM
-	}
-	return false
 }
 
 // selectCandidates returns the best of candidates, which must not be empty, that differ enough from each other.

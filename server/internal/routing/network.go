@@ -24,6 +24,8 @@ type network struct {
 	isConnected []bool
 	// isOnCycle holds, per edge, whether it lies on a cycle of through roads. Other edges are sole access roads.
 	isOnCycle []bool
+	// cellsByNode identifies the raster cell of each node by one of the nodes in it.
+	cellsByNode []int32
 }
 
 type transition struct {
@@ -52,6 +54,7 @@ func newNetwork(graph *roadgraph.Graph) *network {
 	})
 	isThrough := n.findThroughEdges()
 	n.isConnected, n.isOnCycle = n.findConnectedEdges(), n.findCycleEdges(isThrough)
+	n.cellsByNode = labelCells(graph)
 	zonesByNode := n.labelZones(isThrough)
 	for arc, directed := range graph.Arcs {
 		n.arcs[arc] = weighArc(graph, directed)

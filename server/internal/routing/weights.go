@@ -38,7 +38,8 @@ const (
 )
 
 type arcWeights struct {
-	edge roadgraph.DirectedEdge
+	edge    roadgraph.DirectedEdge
+	endNode int32
 	// zone is throughZone, or a group of streets that only a route starting or ending in it may use.
 	zone                         int32
 	lengthM, fastCost, curvyCost float32
@@ -51,6 +52,7 @@ func weighArc(graph *roadgraph.Graph, directed roadgraph.DirectedEdge) arcWeight
 	score := float32(combineScores(curvinessScore, float64(edge.ScenicScore)))
 	return arcWeights{
 		edge:      directed,
+		endNode:   graph.GetEndNode(directed),
 		zone:      throughZone,
 		lengthM:   edge.LengthM,
 		fastCost:  edge.DurationSeconds * factors.fast,

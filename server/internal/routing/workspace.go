@@ -6,25 +6,23 @@ import "camber/server/internal/roadgraph"
 type workspace struct {
 	outboundTree, forwardTree, backwardTree *tree
 	penalizedEdges, evaluatedArcs           indexSet
-	drivenEdges, visitedNodes               indexSet
-	// progressByNodeM is valid for the members of visitedNodes.
-	progressByNodeM  []float32
-	pathBuffer       []int32
-	transitionBuffer []transition
-	viaQueue         arcQueue
+	drivenEdges                             indexSet
+	visits                                  visitLog
+	pathBuffer                              []int32
+	transitionBuffer                        []transition
+	viaQueue                                arcQueue
 }
 
 func newWorkspace(graph *roadgraph.Graph) *workspace {
 	arcCount := len(graph.Arcs)
 	return &workspace{
-		outboundTree:    newTree(arcCount),
-		forwardTree:     newTree(arcCount),
-		backwardTree:    newTree(arcCount),
-		penalizedEdges:  newIndexSet(arcCount),
-		evaluatedArcs:   newIndexSet(arcCount),
-		drivenEdges:     newIndexSet(len(graph.Edges)),
-		visitedNodes:    newIndexSet(int(graph.NodeCount)),
-		progressByNodeM: make([]float32, graph.NodeCount),
+		outboundTree:   newTree(arcCount),
+		forwardTree:    newTree(arcCount),
+		backwardTree:   newTree(arcCount),
+		penalizedEdges: newIndexSet(arcCount),
+		evaluatedArcs:  newIndexSet(arcCount),
+		drivenEdges:    newIndexSet(len(graph.Edges)),
+		visits:         visitLog{indexSet: newIndexSet(int(graph.NodeCount)), progressesM: make([]float32, graph.NodeCount)},
 	}
 }
 
