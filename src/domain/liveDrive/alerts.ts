@@ -8,12 +8,10 @@ export interface ActiveAlert extends DriverAlert {
   isSent: boolean;
 }
 
-export type AlertState = Pick<Participation, 'userId' | 'participants' | 'alerts' | 'unsentAlerts' | 'clearedAlertIds'>;
-
 const HAZARD_PASSED_MARGIN_M = 50;
 
 /** Returns the uncleared alerts that concern the viewer, oldest first. Waiting and regrouping concern one run group. */
-export function listActiveAlerts(state: AlertState): ActiveAlert[] {
+export function listActiveAlerts(state: Participation): ActiveAlert[] {
   const { userId, alerts, unsentAlerts, clearedAlertIds } = state;
   const sentIds = new Set(alerts.map(({ id }) => id));
   const viewerRunGroupId = findParticipant(state, userId)?.runGroupId;
@@ -34,7 +32,7 @@ export function listActiveAlerts(state: AlertState): ActiveAlert[] {
 }
 
 /** Returns the distance along the route to a hazard, negative once it is passed, or null if that is not known. */
-export function measureHazardDistanceM({ plan, positions, userId }: Participation, alert: DriverAlert): number | null {
+function measureHazardDistanceM({ plan, positions, userId }: Participation, alert: DriverAlert): number | null {
   const hazard = matchRouteVersion(plan, alert.location?.route);
   const viewer = matchRouteVersion(plan, positions[userId]?.route);
   return hazard && viewer ? hazard.routeProgressM - viewer.routeProgressM : null;

@@ -1,6 +1,6 @@
 import { groupConvoyCars, listConvoyCars, measureGapM, type ConvoyCar, type ConvoySection } from './convoy';
 import { matchRouteVersion } from './drivePlan';
-import { findParticipant, type Participation } from './participation';
+import { canManageDrive, type Participation } from './participation';
 import { MAX_CURRENT_POSITION_AGE_MS } from './roadOrder';
 import { diagnoseStaleCar } from './staleCars';
 
@@ -17,7 +17,7 @@ const REGROUPED_GAP_M = 1000;
 
 /** Returns the current problems in the viewer's run group if they lead it. Organizers cover run groups without a lead. */
 export function listLeadWarnings(participation: Participation, nowMs: number): LeadWarning[] {
-  const canManage = findParticipant(participation, participation.userId)?.canManage ?? false;
+  const canManage = canManageDrive(participation);
   return groupConvoyCars(listConvoyCars(participation, nowMs), participation.plan)
     .filter(
       ({ cars }) => cars.find((car) => car.participant.role === 'lead' && car.state !== 'left')?.isViewer ?? canManage,

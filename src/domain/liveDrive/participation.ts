@@ -65,17 +65,23 @@ export function createParticipation(
   };
 }
 
-export function findParticipant(
-  { participants }: Pick<Participation, 'participants'>,
-  userId: string,
-): Participant | undefined {
+export function findParticipant({ participants }: Participation, userId: string): Participant | undefined {
   return participants.find(({ user }) => user.id === userId);
+}
+
+/** Whether the user is the drive's starter or an organizer. */
+export function canManageDrive(participation: Participation): boolean {
+  return findParticipant(participation, participation.userId)?.canManage ?? false;
 }
 
 /** A lead or an organizer can call a regroup and clear other drivers' alerts. */
 export function canLead(participation: Participation): boolean {
-  const viewer = findParticipant(participation, participation.userId);
-  return viewer !== undefined && (viewer.canManage || viewer.role === 'lead');
+  return canManageDrive(participation) || findParticipant(participation, participation.userId)?.role === 'lead';
+}
+
+/** Returns the waiting participants, if the user can admit them. */
+export function listAdmissionRequests(participation: Participation): Participant[] {
+  return canManageDrive(participation) ? participation.participants.filter(({ status }) => status === 'waiting') : [];
 }
 
 /** Without a connection the others' silence means nothing, so they are judged as of the last frame. */

@@ -1,7 +1,7 @@
 import type { DriverAlertType } from '@/domain/apiTypes';
 import { listProminentAlerts } from '@/domain/liveDrive/alerts';
 import { listLeadWarnings, type LeadWarning } from '@/domain/liveDrive/leadWarnings';
-import { canLead, findParticipant, type Participation } from '@/domain/liveDrive/participation';
+import { canLead, listAdmissionRequests, type Participation } from '@/domain/liveDrive/participation';
 import type { SharingStatus } from '@/domain/liveDrive/sharing';
 import { getFirstName } from '@/utils/text';
 
@@ -58,13 +58,10 @@ function listAlertAnnouncements(participation: Participation): Announcement[] {
 }
 
 function listAdmissionAnnouncements(participation: Participation): Announcement[] {
-  if (!findParticipant(participation, participation.userId)?.canManage) return [];
-  return participation.participants
-    .filter(({ status }) => status === 'waiting')
-    .map(({ user }) => ({
-      key: `waiting:${user.id}`,
-      text: `${getFirstName(user.displayName)} asks to join the drive.`,
-    }));
+  return listAdmissionRequests(participation).map(({ user }) => ({
+    key: `waiting:${user.id}`,
+    text: `${getFirstName(user.displayName)} asks to join the drive.`,
+  }));
 }
 
 function listWarningAnnouncements(participation: Participation, nowMs: number): Announcement[] {

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import type { LiveDrive } from '@/domain/apiTypes';
+import type { Event, LiveDrive } from '@/domain/apiTypes';
 import { buildDrivePlan } from '@/domain/liveDrive/drivePlan';
 import { createParticipation, type Participation } from '@/domain/liveDrive/participation';
 import { useLiveDriveStore } from '@/store/liveDrive.store';
@@ -69,14 +69,13 @@ export class LiveDriveService implements UserScopedService {
   }
 
   /** Leaves any other drive. The server's answer arrives later, in the store. */
-  async joinDrive(drive: LiveDrive): Promise<void> {
+  async joinDrive(drive: LiveDrive, event: Event | null): Promise<void> {
     const { userId } = this;
     if (!userId) throw new Error('joinDrive was called without an active user');
-    const plan = drive.eventId ? buildDrivePlan(await this.eventSync.refreshEvent(drive.eventId)) : null;
     await this.leaveReporter.discardReport(userId, drive.id);
     if (this.client?.getParticipation().drive.id !== drive.id) await this.leaveDrive();
     if (this.client || this.userId !== userId) return;
-    const participation = createParticipation(drive, userId, plan, Date.now());
+    const participation = createParticipation(drive, userId, event && buildDrivePlan(event), Date.now());
     this.storage.saveParticipation(participation, null).catch(logError('save live drive'));
     this.startClient(participation);
   }

@@ -1,0 +1,25 @@
+import type { MapCamera } from '@/components/map';
+import { calculateBoundingBox, toLatLon, type LatLon } from '@/domain/geometry';
+import type { Participation } from '@/domain/liveDrive/participation';
+
+/** 'manual' holds the last camera, so that the map stays where the user has moved it. */
+export type CameraMode =
+  | { type: 'followViewer' }
+  | { type: 'fitAll' }
+  | { type: 'followCar'; userId: string }
+  | { type: 'manual'; camera: MapCamera };
+
+const FOLLOW_ZOOM = 13.5;
+const WORLD_CAMERA: MapCamera = { center: [35, 0], zoom: 1 };
+
+export function buildConvoyCamera({ positions, sharing, plan }: Participation, mode: CameraMode): MapCamera {
+  if (mode.type === 'manual') return mode.camera;
+  const followed = (mode.type === 'followCar' && positions[mode.userId]) || sharing.lastFix;
+  if (mode.type !== 'fitAll' && followed) return { center: toLatLon(followed), zoom: FOLLOW_ZOOM, isFollowing: true };
+
+  const points: LatLon[] = [...Object.values(positions), sharing.lastFix].flatMap((point) =>
+    point ? [toLatLon(point)] : [],
+  );
+  if (plan && (points.length === 0 || sharing.status === 'onTheWay')) points.push(plan.meetingPoint);
+  return points.length > 0 ? { bounds: calculateBoundingBox(points) } : WORLD_CAMERA;
+}
