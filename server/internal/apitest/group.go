@@ -42,7 +42,7 @@ func (s *Server) NewGroupFixture(t testing.TB, privacy apimodel.GroupPrivacy) Gr
 	}.WithNewGroup(t, privacy)
 }
 
-// WithNewGroup returns the same clients in a new group. If it is public, Pending is a removed member who asked to return.
+// WithNewGroup returns the same clients in a new group.
 func (f GroupFixture) WithNewGroup(t testing.TB, privacy apimodel.GroupPrivacy) GroupFixture {
 	t.Helper()
 	f.GroupID = f.Owner.CreateGroup(t, privacy)
@@ -50,11 +50,7 @@ func (f GroupFixture) WithNewGroup(t testing.TB, privacy apimodel.GroupPrivacy) 
 	f.Owner.AddMember(t, f.GroupID, f.Member)
 	f.Owner.AddMember(t, f.GroupID, f.Removed)
 	f.Owner.RemoveMember(t, f.GroupID, f.Removed)
-	if privacy == apimodel.GroupPrivacyPublic {
-		f.Owner.AddMember(t, f.GroupID, f.Pending)
-		f.Owner.RemoveMember(t, f.GroupID, f.Pending)
-	}
-	f.Pending.JoinGroup(t, f.GroupID)
+	f.Owner.AddRequester(t, f.GroupID, f.Pending)
 	return f
 }
 
@@ -93,6 +89,15 @@ func (c *Client) AddMember(t testing.TB, groupID uuid.UUID, user *Client) {
 	t.Helper()
 	if user.JoinGroup(t, groupID).Status == apimodel.MembershipStatusPending {
 		c.Send(t, http.MethodPost, GetMemberPath(groupID, user)+"/approve", nil).RequireSuccess(t)
+	}
+}
+
+// AddRequester gives user a pending request. In a public group that takes a removal first.
+func (c *Client) AddRequester(t testing.TB, groupID uuid.UUID, user *Client) {
+	t.Helper()
+	if user.JoinGroup(t, groupID).Status == apimodel.MembershipStatusActive {
+		c.RemoveMember(t, groupID, user)
+		user.JoinGroup(t, groupID)
 	}
 }
 

@@ -83,7 +83,7 @@ func newAccessFixture(t *testing.T, privacy apimodel.GroupPrivacy) *accessFixtur
 func (f *accessFixture) addTargets(t *testing.T) {
 	f.Owner.AddMember(t, f.GroupID, f.targetMember)
 	f.Owner.AddOrganizer(t, f.GroupID, f.targetOrganizer)
-	f.targetRequester.JoinGroup(t, f.GroupID)
+	f.Owner.AddRequester(t, f.GroupID, f.targetRequester)
 }
 
 // sendRequest replaces the group after a successful write, so that each request meets the initial state.
