@@ -11,7 +11,7 @@ import { useMemo } from 'react';
 import type { Group, GroupPage, Membership } from '@/domain/apiTypes';
 import { isGroupMember } from '@/domain/groupAccess';
 import * as groupsApi from '@/services/api/groups';
-import type { ResourceName } from '@/services/api/queryClient';
+import { invalidateResources, type ResourceName } from '@/services/api/queryClient';
 import { showSuccessToast } from '@/services/feedback';
 import type { GroupValues } from '@/utils/groupSchemas';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
@@ -19,15 +19,14 @@ import { useServices } from './useServices';
 
 const PENDING_POLL_INTERVAL_MS = 5000;
 
-/** The resources whose contents depend on who belongs to a group. */
-export const membershipResources: ResourceName[] = [
-  'groups',
+const membershipDependentResources: ResourceName[] = [
   'events',
   'liveDrives',
   'leaderboards',
   'notifications',
   'profiles',
 ];
+export const membershipResources: ResourceName[] = ['groups', ...membershipDependentResources];
 
 /** The groups that the user has joined or asked to join. */
 export function useMyGroupsAndRequests(search: string = ''): PagedQuery<Group> {
@@ -68,7 +67,15 @@ export function useGroup(groupId: string): UseQueryResult<Group> {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: ['groups', 'detail', groupId],
-    queryFn: () => groupsApi.getGroup(api, groupId),
+    queryFn: async ({ queryKey }) => {
+      const group = await groupsApi.getGroup(api, groupId);
+      const previousGroup = queryClient.getQueryData<Group>(queryKey);
+      if (previousGroup && previousGroup.membership?.status !== group.membership?.status) {
+        void queryClient.invalidateQueries({ queryKey: ['groups', 'list'] });
+        invalidateResources(queryClient, membershipDependentResources);
+      }
+      return group;
+    },
     initialData: () => findListedGroup(queryClient, groupId),
     initialDataUpdatedAt: 0,
     refetchInterval: ({ state }) => state.data?.membership?.status === 'pending' && PENDING_POLL_INTERVAL_MS,
