@@ -18,8 +18,9 @@ export function useComments(eventId: string): PagedQuery<EventComment> {
   });
 }
 
-export function useCreateComment(eventId: string): EventMutation<string, EventComment> {
-  return useEventMutation(eventId, createComment);
+/** onCreated runs before the refetch, and also if the caller has unmounted. */
+export function useCreateComment(eventId: string, onCreated: () => void): EventMutation<string> {
+  return useEventMutation(eventId, (api, _eventId, body: string) => createComment(api, eventId, body).then(onCreated));
 }
 
 export function useDeleteComment(eventId: string): EventMutation<string> {

@@ -24,6 +24,9 @@ import { useEventMutation, type EventMutation } from './useEventMutation';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useServices } from './useServices';
 
+/** How often an event's screen refetches while it is in front. */
+export const EVENT_POLL_INTERVAL_MS = 20_000;
+
 export function useEvent(eventId: string | undefined, refetchInterval?: number): UseQueryResult<Event> {
   const { eventSync } = useServices();
   return useQuery({

@@ -1,7 +1,7 @@
 import dayjs, { extend, type Dayjs } from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
-import type { Event, EventSummary } from '@/domain/apiTypes';
+import type { Coordinate, Event, EventSummary } from '@/domain/apiTypes';
 import { hasEventEnded } from '@/domain/event';
 import { joinDetails } from './text';
 
@@ -13,6 +13,11 @@ type EventStart = Pick<EventSummary, 'startsAt' | 'timeZone'>;
 export const DATE_FORMAT = 'YYYY-MM-DD';
 export const TIME_FORMAT = 'HH:mm';
 const MS_PER_MINUTE = 60_000;
+const MAX_OVERNIGHT_DELAY_HOURS = 6;
+
+export function findTimeZoneAt({ lat, lon }: Coordinate): string {
+  return dayjs.tz.guess();
+}
 
 export function convertToZone(instant: string | number, timeZone: string): Dayjs {
   return dayjs(instant).tz(timeZone);
@@ -21,6 +26,30 @@ export function convertToZone(instant: string | number, timeZone: string): Dayjs
 /** Returns the instant at which the clocks of timeZone show date (DATE_FORMAT) and time (TIME_FORMAT). */
 export function parseInZone(date: string, time: string, timeZone: string): Dayjs {
   return dayjs.tz(`${date} ${time}`, timeZone);
+}
+
+/** An event's times as the clocks of its zone show them. */
+export interface WallClockSchedule {
+  date: string;
+  meetingTime: string;
+  departureTime: string;
+  timeZone: string;
+}
+
+/** A departure time shortly after midnight, as in "meet 23:30, leave 0:15", belongs to the next day. */
+export function parseDeparture({ date, meetingTime, departureTime, timeZone }: WallClockSchedule): Dayjs {
+  const nextDayDeparture = parseInZone(dayjs(date).add(1, 'day').format(DATE_FORMAT), departureTime, timeZone);
+  const isOvernight =
+    nextDayDeparture.diff(parseInZone(date, meetingTime, timeZone), 'hour') < MAX_OVERNIGHT_DELAY_HOURS;
+  return isOvernight ? nextDayDeparture : parseInZone(date, departureTime, timeZone);
+}
+
+/** Returns the departure time that keeps its delay when the meeting time becomes meetingTime. */
+export function shiftDepartureTime(schedule: WallClockSchedule, meetingTime: string): string {
+  const parseTime = (time: string): Dayjs => dayjs.utc(`${schedule.date} ${time}`);
+  return parseTime(schedule.departureTime)
+    .add(parseTime(meetingTime).diff(parseTime(schedule.meetingTime)))
+    .format(TIME_FORMAT);
 }
 
 /** "8:30", offsetMin after instant. */

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, ModalSheet, QueryView, Row } from '@/components/ui';
 import { useEvent } from '@/hooks/events';
+import { openDirections } from '@/services/externalApps';
 import { EventCard, EventCardSkeletons } from './EventCard';
-import { openDirections } from './openDirections';
 
 /** The preview of the event whose pin was tapped. It is open while eventId is set. */
 export function EventSheet({ eventId, onClose }: { eventId: string | null; onClose: () => void }): ReactNode {

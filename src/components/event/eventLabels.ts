@@ -1,8 +1,9 @@
 import type { IconName, PillProps } from '@/components/ui';
-import type { EventChange, EventSummary, RunGroupRole, StopKind } from '@/domain/apiTypes';
+import type { Event, EventChange, Rsvp, EventSummary, RunGroupRole, StopKind } from '@/domain/apiTypes';
 import { hasEventEnded, isEventFull } from '@/domain/event';
 import type { Tone } from '@/theme';
-import { formatCount } from '@/utils/text';
+import { formatCarAppearance } from '@/utils/carLabels';
+import { formatCount, joinDetails } from '@/utils/text';
 
 export const stopKindStyles: Record<StopKind, { label: string; icon: IconName; tone: Tone }> = {
   regroup: { label: 'Regroup', icon: 'people', tone: 'primary' },
@@ -44,4 +45,18 @@ export function getStatusPill(event: EventSummary): PillProps | undefined {
   if (event.rsvpStatus === 'going') return { label: 'Going', tone: 'success' };
   if (event.rsvpStatus === 'waitlisted') return { label: 'Waitlisted', tone: 'warning' };
   return isEventFull(event) ? { label: 'Waitlist open', tone: 'warning' } : undefined;
+}
+
+/** For a user without an RSVP. */
+export function getRsvpActionLabel(event: Event): string {
+  if (event.membershipRequirement === 'join') return 'Join and RSVP';
+  return isEventFull(event) ? 'Join the waitlist' : 'RSVP';
+}
+
+/** "Red Mazda MX-5 · 1 passenger". */
+export function describeAttendeeCar({ car, passengerCount }: Rsvp): string {
+  return joinDetails(
+    car ? formatCarAppearance(car) : 'No car chosen',
+    passengerCount > 0 && formatCount(passengerCount, 'passenger'),
+  );
 }

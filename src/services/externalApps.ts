@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import type { Coordinate } from '@/domain/apiTypes';
-import { showFailureToast } from '@/services/feedback';
+import { showFailureToast } from './feedback';
 
 /** Opens the phone's maps app at a destination. */
 export function openDirections({ lat, lon }: Coordinate): void {
@@ -8,4 +8,10 @@ export function openDirections({ lat, lon }: Coordinate): void {
   const url =
     Platform.OS === 'android' ? `geo:0,0?q=${destination}` : `https://maps.apple.com/?daddr=${destination}&dirflg=d`;
   Linking.openURL(url).catch(() => showFailureToast('No maps app was found on this phone.'));
+}
+
+export function callPhoneNumber(phoneNumber: string): void {
+  // In "+49 (0)171…" the trunk prefix in parentheses is not dialled.
+  const dialString = phoneNumber.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^+\d]/g, '');
+  Linking.openURL(`tel:${dialString}`).catch(() => showFailureToast('This device can’t make calls.'));
 }

@@ -1,0 +1,32 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { FormScreen } from '@/components/ui';
+import type { Event } from '@/domain/apiTypes';
+import { useCreateEvent } from '@/hooks/events';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { eventSchema } from '@/utils/eventSchemas';
+import { buildEventInput, type EventValues } from '@/utils/eventValues';
+import { EventFields } from './EventFields';
+
+interface NewEventFormProps {
+  defaultValues: EventValues;
+  /** The event that is duplicated. */
+  sourceEventId?: string;
+  onCreated: (event: Event) => void;
+}
+
+export function NewEventForm({ defaultValues, sourceEventId, onCreated }: NewEventFormProps): ReactNode {
+  const createEvent = useCreateEvent();
+  const form = useForm<EventValues>({ resolver: yupResolver(eventSchema), defaultValues });
+  const submission = useFormSubmit(form, async (values) =>
+    onCreated(await createEvent.mutateAsync({ ...buildEventInput(values), sourceEventId })),
+  );
+  useDiscardGuard(form.formState);
+  return (
+    <FormScreen title="New event" submitLabel="Create event" submission={submission}>
+      <EventFields form={form} />
+    </FormScreen>
+  );
+}
