@@ -14,8 +14,8 @@ export interface ValueRange {
 }
 
 export const distanceRanges: Record<DistanceUnit, ValueRange> = {
-  km: { min: 20, max: MAX_DISTANCE_KM, step: 10, presets: [50, 100, 200, 300, 400] },
-  mi: { min: 15, max: 250, step: 5, presets: [30, 60, 120, 180, 250] },
+  km: { min: 20, max: MAX_DISTANCE_KM, step: 10, presets: [50, 100, 200, 400] },
+  mi: { min: 15, max: 250, step: 5, presets: [30, 60, 120, 250] },
 };
 
 export const detourRange: ValueRange = { min: 0, max: 100, step: 5, presets: [0, 15, 30, 50, 100] };

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEventMarkers } from '@/components/event/useEventMarkers';
 import { LocationPin } from '@/components/geocoding/LocationPin';
-import { MapCanvas, type MapMarker } from '@/components/map';
+import { useLiveVehicles } from '@/components/liveDrive/useLiveVehicles';
+import { MapCanvas, type MapCanvasProps, type MapMarker } from '@/components/map';
 import { useMapTopInset } from '@/components/map/MapTopBar';
 import { useDefaultCamera } from '@/components/map/useDefaultCamera';
 import { useMovableCamera } from '@/components/map/useMovableCamera';
@@ -36,7 +37,12 @@ function buildSelectionMarkers({ route, location }: MapSelection): MapMarker[] {
   ];
 }
 
-/** The Map tab's map. Everything that changes with a position is read here, so the rest of the tab does not render. */
+/** The only part of the tab that renders for a live drive's position frame. */
+function MapWithLiveVehicles(props: MapCanvasProps): ReactNode {
+  return <MapCanvas {...props} vehicles={useLiveVehicles()} />;
+}
+
+/** The Map tab's map. It reads the phone's position itself, so that the rest of the tab does not render with it. */
 export function HomeMap({ visibility, selection, bottomInset, onEventPress }: HomeMapProps): ReactNode {
   const navigation = useNavigation();
   const topInset = useMapTopInset() + sizes.touchTarget;
@@ -66,7 +72,7 @@ export function HomeMap({ visibility, selection, bottomInset, onEventPress }: Ho
 
   return (
     <>
-      <MapCanvas
+      <MapWithLiveVehicles
         {...cameraProps}
         lines={lines}
         markers={[...eventMarkers, ...buildSelectionMarkers(selection)]}

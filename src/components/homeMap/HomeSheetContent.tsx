@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { NextDriveCard } from '@/components/event/NextDriveCard';
+import { RunningDriveCard } from '@/components/liveDrive/RunningDriveCard';
 import { LocationAccessNotice } from '@/components/route/LocationAccessNotice';
 import { RouteListItem } from '@/components/route/RouteListItem';
 import { SectionHeader } from '@/components/ui';
@@ -36,6 +37,7 @@ export function HomeSheetContent({ selection: { route, location, clear } }: { se
         title="Your next drive"
         action={{ label: 'Browse routes', onPress: () => navigation.navigate('Routes') }}
       />
+      <RunningDriveCard />
       <NextDriveCard />
       <LocationAccessNotice purpose="see yourself on the map and record drives" />
       <HomeActions />

@@ -21,7 +21,7 @@ export function RouteElevationChart({ line: { elevationProfileM, distanceKm } }:
     <AreaChart
       title="Elevation"
       unit={measureAltitude(0, unit).unit}
-      distanceUnit={unit}
+      xUnit={unit}
       color={fixedColors.routeTeal}
       points={points}
     />

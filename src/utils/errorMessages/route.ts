@@ -12,8 +12,8 @@ export const routeErrorMessages: Record<string, string> = {
   route_too_short_to_share:
     'This route is too short to hide its ends. Mark its start and finish as public places first.',
   route_quota_exceeded: 'You’ve used this week’s 3 free routes.',
-  no_road_data: 'Camber has no road map for this yet. You can still import a GPX file or record a drive.',
-  outside_coverage: 'Camber has no roads for that area yet. Choose a place closer to a road it knows.',
+  no_road_data: 'Route generation isn’t available yet. You can still import a GPX file or record a drive.',
+  outside_coverage: 'That’s outside the area Camber has roads for. Choose another place, or import a GPX file.',
   no_loop_found: 'There’s no good loop of that length here. Try another distance or start.',
   no_route_found: 'No route joins those places. Move one of them and try again.',
   generator_busy: 'Lots of drivers are planning right now. Try again in a moment.',

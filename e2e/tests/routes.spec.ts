@@ -1,0 +1,53 @@
+import { fetchRegion } from '../../dev/region';
+import { createTestAccount, expect, test } from '../support/fixtures';
+import { buildGpxTrack, importGpx, saveGeneratedRoute } from '../support/routes';
+
+test('acceptance check 1: the third free generation gives 3 candidates and the fourth opens the Paywall', async ({
+  openApp,
+}) => {
+  const account = await createTestAccount('Alex Morgan');
+  await saveGeneratedRoute(account);
+  await saveGeneratedRoute(account);
+  const app = await openApp(account);
+  await app.pressButton('Generate route');
+  await expect(app.getText('1 free generation left')).toBeVisible();
+
+  await app.pressButton('Generate from here');
+
+  await expect(app.page.getByTestId('routeSummary')).toHaveCount(3);
+  await expect(app.getText('0 free generations left')).toBeVisible();
+
+  await app.pressButton('Adjust');
+  await app.pressButton('Generate from here');
+
+  await expect(app.getText('Camber Pro')).toBeVisible();
+  await expect(app.getText('You’ve used this week’s 3 free routes.')).toBeVisible();
+
+  await app.pressButton('Continue');
+
+  await expect(app.page.getByTestId('routeSummary')).toHaveCount(3);
+  await expect(app.getText('Unlimited with Pro')).toBeVisible();
+});
+
+test('an imported route appears on the Map until it is deleted', async ({ openApp, apiServer }) => {
+  const app = await openApp(await createTestAccount('Alex Morgan'));
+  await app.page.getByRole('checkbox', { name: 'Community' }).click();
+  await app.pressButton('Browse routes');
+
+  await importGpx(app, buildGpxTrack('Two passes', (await fetchRegion(apiServer.url)).sampleLoop));
+  await expect(app.getButton('Navigate')).toBeVisible();
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+
+  await expect.poll(() => app.getMapFeatures('lines')).toHaveLength(1);
+
+  await app.pressButton('Browse routes');
+  await app.pressButton(/^Two passes/);
+  await app.pressButton('More');
+  await app.pressButton('Delete route');
+  await app.pressDialogButton('Delete');
+  await expect(app.getText('No routes yet')).toBeVisible();
+  await app.pressButton('Back');
+
+  await expect.poll(() => app.getMapFeatures('lines')).toHaveLength(0);
+});

@@ -1,0 +1,175 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { importRoute, createRoute, listOwnRoutes, updateRoute } from '@/services/api/routes';
+import { buildLiveSocketUrl, startLiveDrive } from '@/services/api/liveDrives';
+import { ApiError } from '@/services/api/client';
+import { unavailableBilling, type BillingService } from '@/services/device/billing';
+import { useAccountStore } from '@/store/account.store';
+import { useLiveDriveStore } from '@/store/liveDrive.store';
+import { pressButton, renderApp } from '@/testing/renderApp';
+import { createTestAccount, type TestAccount } from '@/testing/testAccount';
+import { createTestGroup } from '@/testing/testGroup';
+import { createFakeDevice } from '@/testing/testServices';
+
+const mockCountTextRender = jest.fn();
+jest.mock('@/components/ui/Typography', () => {
+  const actualModule = jest.requireActual('@/components/ui/Typography');
+  function Typography(props: object) {
+    mockCountTextRender();
+    return actualModule.Typography(props);
+  }
+  return { ...actualModule, Typography };
+});
+
+function createValleyRoute({ api }: TestAccount, name = 'Valley road') {
+  return createRoute(api, {
+    name,
+    geometry: [
+      [42.5, 1.5],
+      [42.6, 1.5],
+    ],
+  });
+}
+
+function buildReceipt() {
+  return JSON.stringify({ id: crypto.randomUUID(), planId: 'yearly', expiresAt: '2999-01-01T00:00:00Z' });
+}
+
+function createDeviceWithStore(store: Partial<BillingService>) {
+  const getPlans: BillingService['getPlans'] = async () => [{ id: 'yearly', period: 'year', price: '€1' }];
+  return { ...createFakeDevice(), billing: { ...unavailableBilling, getPlans, ...store } };
+}
+
+async function openPaywallByExport(device: ReturnType<typeof createFakeDevice>) {
+  const account = await createTestAccount('Alex Morgan');
+  await createValleyRoute(account);
+  await renderApp(account, device);
+  await pressButton('Browse routes');
+  await pressButton(/Valley road/);
+  await pressButton(/Export GPX/);
+}
+
+describe('Paywall', () => {
+  it.each(['Continue', 'Restore purchases'])('resumes the gated action after "%s"', async (buttonName) => {
+    const receipt = buildReceipt();
+    const device = createDeviceWithStore({
+      purchase: async () => ({ status: 'purchased', receipt }),
+      restore: async () => receipt,
+    });
+    await openPaywallByExport(device);
+
+    await pressButton(buttonName);
+
+    await waitFor(() => expect(device.shareSheet.sharedFiles).toHaveLength(1));
+  });
+
+  it('explains each purchase that does not end in Pro', async () => {
+    const purchase = jest
+      .fn()
+      .mockResolvedValueOnce({ status: 'cancelled' })
+      .mockResolvedValueOnce({ status: 'pending' })
+      .mockRejectedValueOnce(new Error('declined'))
+      .mockResolvedValueOnce({ status: 'purchased', receipt: 'unknown receipt' });
+    await openPaywallByExport(createDeviceWithStore({ purchase }));
+
+    for (const expected of [/Purchase cancelled/, /Waiting for the store/, /didn’t go through/, /couldn’t confirm/]) {
+      await pressButton('Continue');
+
+      expect(await screen.findByText(expected)).toBeOnTheScreen();
+    }
+  });
+
+  it('offers no plans without a store adapter', async () => {
+    await openPaywallByExport(createFakeDevice());
+
+    expect(await screen.findByText('Pro isn’t on sale yet')).toBeOnTheScreen();
+  });
+
+  it('is not needed for a purchase that completed while the app was closed', async () => {
+    const receipt = buildReceipt();
+
+    await renderApp(
+      await createTestAccount('Alex Morgan'),
+      createDeviceWithStore({ isPro: async () => true, restore: async () => receipt }),
+    );
+
+    await waitFor(() => expect(useAccountStore.getState().user?.isPro).toBe(true));
+  });
+});
+
+describe('Route Generator', () => {
+  it('disables "Generate from here" and offers Settings when location is denied', async () => {
+    const device = createFakeDevice();
+    device.location.permission = 'denied';
+    await renderApp(await createTestAccount('Alex Morgan'), device);
+
+    await pressButton('Generate route');
+    await pressButton('Location settings');
+
+    expect(screen.getByRole('button', { name: 'Generate from here' })).toBeDisabled();
+    expect(device.location.settingsOpenCount).toBe(1);
+  });
+
+  it('counts a generation once when its response is lost and the user retries', async () => {
+    const account = await createTestAccount('Alex Morgan');
+    const device = createFakeDevice();
+    device.location.position = (await account.api.get('/basemap/region')).data.sampleLoop[0];
+    const { api } = (await renderApp(account, device)).services;
+    jest.spyOn(api, 'post').mockImplementationOnce(async (path, body) => {
+      await account.api.post(path, body);
+      throw new ApiError({ code: 'request_timeout', message: 'response lost' }, null);
+    });
+    await pressButton('Generate route');
+    await pressButton('Generate from here');
+    await screen.findByText('Route generation needs a connection');
+
+    await pressButton('Generate from here');
+
+    expect(await screen.findByText('2 free generations left')).toBeOnTheScreen();
+  });
+});
+
+it('saves a trimmed copy of a community route', async () => {
+  const [owner, viewer] = await Promise.all([createTestAccount('Tom Becker'), createTestAccount('Alex Morgan')]);
+  const route = await createValleyRoute(owner, `Pass ${owner.user.id}`);
+  await updateRoute(owner.api, route.id, { isPublic: true });
+  await renderApp(viewer);
+  await pressButton('Browse routes');
+  fireEvent.press(await screen.findByRole('tab', { name: 'Community' }));
+  await pressButton(new RegExp(route.line.name));
+
+  await pressButton('Save a copy');
+
+  await screen.findByText('Share to community');
+  expect((await listOwnRoutes(viewer.api)).items[0].distanceKm).toBeLessThan(route.line.distanceKm - 1);
+});
+
+it('refuses a file over 20 MB without reading it', async () => {
+  const { api } = await createTestAccount('Alex Morgan');
+  const readBytes = jest.fn();
+
+  await expect(importRoute(api, { name: 'video.mp4', sizeBytes: 21e6, readBytes })).rejects.toThrow('gpx_too_large');
+
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+it('renders only the map layer of the Map tab for a position frame', async () => {
+  const [viewer, driver] = await Promise.all([createTestAccount('Alex Morgan'), createTestAccount('Tom Becker')]);
+  const group = await createTestGroup(viewer, [driver]);
+  const drive = await startLiveDrive(viewer.api, { groupId: group.id });
+  const { services, device } = await renderApp(viewer);
+  await act(() => services.liveDrive.joinDrive(drive, null));
+  const socket = device.openSocket(buildLiveSocketUrl(device.apiBaseUrl), driver.token);
+  socket.onopen = () => socket.send(JSON.stringify({ type: 'join', groupId: group.id }));
+  await waitFor(() => expect(useLiveDriveStore.getState().participation?.participants).toHaveLength(2));
+  await screen.findByText('Nothing planned yet');
+  await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+  mockCountTextRender.mockClear();
+
+  socket.send(JSON.stringify({ type: 'position', position: { lat: 42.5, lon: 1.5, speedKmh: 50 } }));
+
+  await waitFor(() =>
+    expect(JSON.stringify(screen.getByTestId('mapRenderer').props.sources)).toContain(driver.user.id),
+  );
+  socket.close();
+  expect(mockCountTextRender).not.toHaveBeenCalled();
+});
