@@ -31,6 +31,7 @@ function isReachable(first: LocationFix, second: LocationFix, third: LocationFix
  */
 export class OutlierFilter<Fix extends LocationFix> {
   private reference: [Fix, Fix] | null = null;
+  /** The newest first, because the tolerance is tightest for the nearest fixes. */
   private candidates: Fix[] = [];
 
   /** Returns the newly accepted fixes in time order. Timestamps must increase. */
@@ -39,13 +40,13 @@ export class OutlierFilter<Fix extends LocationFix> {
       this.setReference(this.reference[1], fix);
       return [fix];
     }
-    for (const [index, first] of this.candidates.entries()) {
-      const second = this.candidates.slice(index + 1).find((candidate) => isReachable(first, candidate, fix));
-      if (!second) continue;
+    for (const [index, second] of this.candidates.entries()) {
+      const first = this.candidates.slice(index + 1).find((candidate) => isReachable(candidate, second, fix));
+      if (!first) continue;
       this.setReference(second, fix);
       return [first, second, fix];
     }
-    this.candidates = [...this.candidates, fix].slice(-MAX_CANDIDATE_COUNT);
+    this.candidates = [fix, ...this.candidates].slice(0, MAX_CANDIDATE_COUNT);
     return [];
   }
 

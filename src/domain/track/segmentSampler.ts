@@ -20,6 +20,8 @@ interface VehicleState {
   altitudeM: number | null;
   speedMps: number;
   headingDeg: number | null;
+  /** From the last change of heading alone. */
+  headingRateRadPerS: number;
   gLat: number;
   gLon: number;
 }
@@ -47,7 +49,16 @@ function buildInitialState(fix: MotionFix, nextFix: MotionFix | undefined, isSto
   const impliedSpeedMps = nextFix ? calculateImpliedSpeedMps(fix, nextFix) : 0;
   const speedMps = verifySpeed(fix.speedMps ?? impliedSpeedMps, impliedSpeedMps, nextFix?.speedMps ?? impliedSpeedMps);
   const { altitudeM, headingDeg } = fix;
-  return { isStopped, position: toLatLon(fix), altitudeM, speedMps, headingDeg, gLat: 0, gLon: 0 };
+  return {
+    isStopped,
+    position: toLatLon(fix),
+    altitudeM,
+    speedMps,
+    headingDeg,
+    headingRateRadPerS: 0,
+    gLat: 0,
+    gLon: 0,
+  };
 }
 
 function advanceState(
@@ -61,18 +72,20 @@ function advanceState(
       ? calculateImpliedSpeedMps(earlierFix, fix)
       : verifySpeed(fix.speedMps, calculateImpliedSpeedMps(previousFix, fix), state.speedMps);
   if (isStopped && state.isStopped) {
-    return { ...state, speedMps, altitudeM: state.altitudeM ?? fix.altitudeM, headingDeg: null };
+    return { ...state, speedMps, altitudeM: state.altitudeM ?? fix.altitudeM, headingDeg: null, headingRateRadPerS: 0 };
   }
   const intervalSeconds = calculateIntervalSeconds(previousFix, fix);
   const headingDeg = fix.headingDeg ?? calculateBearingDeg(toLatLon(previousFix), toLatLon(fix));
-  const yawRateRadPerS =
-    fix.yawRateRadPerS ?? calculateHeadingYawRate(state.headingDeg ?? headingDeg, headingDeg, intervalSeconds);
+  const headingRateRadPerS = calculateHeadingYawRate(state.headingDeg ?? headingDeg, headingDeg, intervalSeconds);
+  // One noisy heading gives two opposite changes, which cancel in their mean.
+  const yawRateRadPerS = fix.yawRateRadPerS ?? (state.headingRateRadPerS + headingRateRadPerS) / 2;
   return {
     isStopped,
     position: toLatLon(fix),
     altitudeM: smoothAltitude(state.altitudeM, fix.altitudeM, intervalSeconds),
     speedMps,
     headingDeg,
+    headingRateRadPerS,
     gLat: isStopped ? 0 : calculateLateralG(speedMps, yawRateRadPerS),
     gLon: isStopped ? 0 : calculateLongitudinalG(speedMps - state.speedMps, intervalSeconds),
   };

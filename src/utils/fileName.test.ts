@@ -1,0 +1,9 @@
+import { buildFileName } from './fileName';
+
+it.each([
+  ['Coll d’Ordino & back', 'Coll d’Ordino & back.gpx'],
+  ['../A4/B12: 100%', 'A4 B12 100.gpx'],
+  ['???', 'Camber.gpx'],
+])('names the file for %j', (title, expected) => {
+  expect(buildFileName(title, 'gpx')).toBe(expected);
+});
