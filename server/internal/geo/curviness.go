@@ -5,7 +5,6 @@ import (
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/planar"
-	"github.com/paulmach/orb/simplify"
 )
 
 const (
@@ -32,7 +31,7 @@ type Bend struct {
 // FindBends returns the absolute heading changes of l, without noise and junction turns.
 func (l Line) FindBends() []Bend {
 	projected := l.projectToMeters()
-	indexes := findRetainedIndexes(projected, simplify.DouglasPeucker(noiseToleranceM))
+	indexes := findSignificantIndexes(projected, noiseToleranceM)
 	bends := make([]Bend, 0, len(indexes))
 	for index := 1; index < len(indexes)-1; index++ {
 		previous, vertex, next := projected[indexes[index-1]], projected[indexes[index]], projected[indexes[index+1]]

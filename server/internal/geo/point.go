@@ -24,6 +24,11 @@ func (p Point) ToOrb() orb.Point { return orb.Point{p.Lon(), p.Lat()} }
 
 // DistanceM returns the haversine distance from p to other on a sphere of radius orb.EarthRadius.
 func (p Point) DistanceM(other Point) float64 {
+	// Within maxPlanarDeg the planar distance differs by less than 0.01 mm and needs one cosine.
+	const maxPlanarDeg = 0.005
+	if latDeg, lonDeg := other.Lat()-p.Lat(), other.Lon()-p.Lon(); math.Abs(latDeg)+math.Abs(lonDeg) < maxPlanarDeg {
+		return math.Hypot(latDeg*metersPerDegree, lonDeg*getMetersPerLonDegree((p.Lat()+other.Lat())/2))
+	}
 	return orbgeo.DistanceHaversine(p.ToOrb(), other.ToOrb())
 }
 

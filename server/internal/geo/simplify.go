@@ -5,9 +5,12 @@ import (
 	"github.com/paulmach/orb/simplify"
 )
 
+// Douglas-Peucker is quadratic in the worst case, so it runs on windows of this many segments.
+const simplifyWindowLength = 512
+
 // Simplify returns the points of l that keep it within toleranceM of its course.
 func (l Line) Simplify(toleranceM float64) Line {
-	return l.applySimplifier(simplify.DouglasPeucker(toleranceM))
+	return l.selectPoints(findSignificantIndexes(l.projectToMeters(), toleranceM))
 }
 
 // SimplifyToCount returns at most maxPointCount points of l, with both ends. maxPointCount must be at least 2.
@@ -15,16 +18,15 @@ func (l Line) SimplifyToCount(maxPointCount int) Line {
 	if len(l) <= maxPointCount {
 		return l
 	}
-	return l.applySimplifier(simplify.VisvalingamKeep(maxPointCount))
+	return l.selectPoints(findRetainedIndexes(l.projectToMeters(), simplify.VisvalingamKeep(maxPointCount)))
 }
 
-func (l Line) applySimplifier(simplifier orb.Simplifier) Line {
-	indexes := findRetainedIndexes(l.projectToMeters(), simplifier)
-	simplified := make(Line, len(indexes))
+func (l Line) selectPoints(indexes []int) Line {
+	selected := make(Line, len(indexes))
 	for outputIndex, index := range indexes {
-		simplified[outputIndex] = l[index]
+		selected[outputIndex] = l[index]
 	}
-	return simplified
+	return selected
 }
 
 // projectToMeters maps l to a plane, preserving the length and bearing of each segment.
@@ -35,6 +37,20 @@ func (l Line) projectToMeters() orb.LineString {
 		projected[index] = orb.Point{projected[index-1].X() + eastM, projected[index-1].Y() + northM}
 	}
 	return projected
+}
+
+func findSignificantIndexes(projected orb.LineString, toleranceM float64) []int {
+	if len(projected) == 0 {
+		return nil
+	}
+	indexes := []int{0}
+	for firstIndex := 0; firstIndex < len(projected)-1; firstIndex += simplifyWindowLength {
+		window := projected[firstIndex:min(firstIndex+simplifyWindowLength+1, len(projected))]
+		for _, index := range findRetainedIndexes(window, simplify.DouglasPeucker(toleranceM))[1:] {
+			indexes = append(indexes, firstIndex+index)
+		}
+	}
+	return indexes
 }
 
 func findRetainedIndexes(projected orb.LineString, simplifier orb.Simplifier) []int {

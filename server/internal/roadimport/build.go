@@ -2,8 +2,11 @@
 package roadimport
 
 import (
+	"cmp"
 	"errors"
 	"slices"
+
+	"github.com/paulmach/orb/maptile"
 
 	"camber/server/internal/elevation"
 	"camber/server/internal/geo"
@@ -13,6 +16,8 @@ import (
 
 // ErrNoRoads means that an extract has no paved road that is open to cars.
 var ErrNoRoads = errors.New("the extract contains no drivable road")
+
+const sortZoom = 16
 
 type builder struct {
 	roadgraph.Data
@@ -26,7 +31,8 @@ type builder struct {
 
 type drivableWay struct {
 	osm.Way
-	road roadgraph.Road
+	road    roadgraph.Road
+	quadkey uint64
 }
 
 // BuildGraph returns the road graph of extract.
@@ -74,8 +80,13 @@ func selectDrivableWays(highways []osm.Way) []drivableWay {
 			slices.Reverse(way.NodeIDs)
 			slices.Reverse(way.Line)
 		}
-		ways = append(ways, drivableWay{Way: way, road: road})
+		ways = append(ways, drivableWay{Way: way, road: road, quadkey: maptile.At(way.Line[0].ToOrb(), sortZoom).Quadkey()})
 	}
+	// Edges that a search visits together are then adjacent in memory.
+	slices.SortFunc(ways, func(a, b drivableWay) int {
+		getTier := func(way drivableWay) roadgraph.RoadClass { return max(way.road.Class, roadgraph.ClassTertiary) }
+		return cmp.Or(cmp.Compare(getTier(a), getTier(b)), cmp.Compare(a.quadkey, b.quadkey))
+	})
 	return ways
 }
 

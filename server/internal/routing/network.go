@@ -29,29 +29,14 @@ type network struct {
 }
 
 type transition struct {
-	arc  int32
+	arc int32
+	// zone repeats the zone of arc, which saves a cache miss for each side street that a search passes.
+	zone int32
 	cost float32
 }
 
 func newNetwork(graph *roadgraph.Graph) *network {
 	n := &network{Graph: graph, arcs: make([]arcWeights, len(graph.Arcs)), edgesByStartNode: graph.GroupByStartNode()}
-	n.successors = roadgraph.NewAdjacency(len(graph.Arcs), func(add func(int32, transition)) {
-		for _, turn := range graph.Turns {
-			add(turn.FromArc, transition{arc: turn.ToArc, cost: float32(turn.DelaySeconds)})
-		}
-	})
-	n.predecessors = roadgraph.NewAdjacency(len(graph.Arcs), func(add func(int32, transition)) {
-		for _, turn := range graph.Turns {
-			add(turn.ToArc, transition{arc: turn.FromArc, cost: float32(turn.DelaySeconds)})
-		}
-	})
-	n.arcsByEdge = roadgraph.NewAdjacency(len(graph.Edges), func(add func(int32, int32)) {
-		for arc, directed := range graph.Arcs {
-			if graph.IsDrivable(directed) {
-				add(directed.EdgeIndex(), int32(arc))
-			}
-		}
-	})
 	isThrough := n.findThroughEdges()
 	n.isConnected, n.isOnCycle = n.findConnectedEdges(), n.findCycleEdges(isThrough)
 	n.cellsByNode = labelCells(graph)
@@ -62,6 +47,23 @@ func newNetwork(graph *roadgraph.Graph) *network {
 			n.arcs[arc].zone = zonesByNode[graph.GetStartNode(directed)]
 		}
 	}
+	n.successors = roadgraph.NewAdjacency(len(graph.Arcs), func(add func(int32, transition)) {
+		for _, turn := range graph.Turns {
+			add(turn.FromArc, transition{arc: turn.ToArc, zone: n.arcs[turn.ToArc].zone, cost: float32(turn.DelaySeconds)})
+		}
+	})
+	n.predecessors = roadgraph.NewAdjacency(len(graph.Arcs), func(add func(int32, transition)) {
+		for _, turn := range graph.Turns {
+			add(turn.ToArc, transition{arc: turn.FromArc, zone: n.arcs[turn.FromArc].zone, cost: float32(turn.DelaySeconds)})
+		}
+	})
+	n.arcsByEdge = roadgraph.NewAdjacency(len(graph.Edges), func(add func(int32, int32)) {
+		for arc, directed := range graph.Arcs {
+			if graph.IsDrivable(directed) {
+				add(directed.EdgeIndex(), int32(arc))
+			}
+		}
+	})
 	return n
 }
 

@@ -124,7 +124,7 @@ func (s *search) growTree(t *tree, options treeOptions) {
 func (s *search) filterPermitted(transitions []transition) []transition {
 	s.transitionBuffer = s.transitionBuffer[:0]
 	for _, next := range transitions {
-		if s.isZonePermitted(s.arcs[next.arc].zone) {
+		if s.isZonePermitted(next.zone) {
 			s.transitionBuffer = append(s.transitionBuffer, next)
 		}
 	}
