@@ -10,18 +10,20 @@ import (
 	"camber/server/internal/database"
 )
 
-// prepareDatabase opens and migrates the database at databaseURL, and creates it if it is missing.
-// With a scratchSuffix it uses the database camber_scratch_<suffix> on the same server instead, emptied first.
-func prepareDatabase(ctx context.Context, databaseURL, scratchSuffix string) (*database.DB, error) {
-	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+// prepareDatabase opens and migrates the database at DATABASE_URL, and creates it if it is missing.
+// With SCRATCH_DATABASE_SUFFIX it uses camber_scratch_<suffix> on the same server instead, and empties it first
+// unless KEEP_SCRATCH_DATABASE is set.
+func prepareDatabase(ctx context.Context, environment map[string]string) (*database.DB, error) {
+	poolConfig, err := pgxpool.ParseConfig(environment["DATABASE_URL"])
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	scratchSuffix := environment["SCRATCH_DATABASE_SUFFIX"]
 	isScratch := scratchSuffix != ""
 	if isScratch {
 		poolConfig.ConnConfig.Database = "camber_scratch_" + scratchSuffix
 	}
-	if err := ensureDatabase(ctx, poolConfig.ConnConfig, isScratch); err != nil {
+	if err := ensureDatabase(ctx, poolConfig.ConnConfig, isScratch && environment["KEEP_SCRATCH_DATABASE"] == ""); err != nil {
 		return nil, fmt.Errorf("PostgreSQL is not usable. Start it, or set DATABASE_URL to a server and a role that may create databases.\n%w", err)
 	}
 	db, err := database.OpenConfig(ctx, poolConfig)

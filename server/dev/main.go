@@ -49,7 +49,7 @@ func runServer(ctx context.Context, environment map[string]string) error {
 	if err != nil {
 		return err
 	}
-	db, err := prepareDatabase(ctx, serverConfig.DatabaseURL, environment["SCRATCH_DATABASE_SUFFIX"])
+	db, err := prepareDatabase(ctx, environment)
 	if err != nil {
 		return err
 	}

@@ -65,10 +65,14 @@ func NewServer(t testing.TB, overrides ...func(options *app.Options)) *Server {
 // Restart directs all clients to a new instance on the same database, which has none of the in-memory state.
 func (s *Server) Restart(t testing.TB) {
 	t.Helper()
+	if s.App != nil {
+		s.App.CloseSockets()
+	}
 	application, err := app.New(s.Options)
 	require.NoError(t, err)
 	httpServer := httptest.NewServer(application.Handler)
 	t.Cleanup(httpServer.Close)
+	t.Cleanup(application.CloseSockets)
 	s.App, s.URL, s.httpClient = application, httpServer.URL, httpServer.Client()
 }
 

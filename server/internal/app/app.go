@@ -62,7 +62,9 @@ type Options struct {
 type App struct {
 	Handler http.Handler
 	Jobs    *job.Scheduler
-	logger  *slog.Logger
+	// CloseSockets closes the live connections, which http.Server does not track.
+	CloseSockets func()
+	logger       *slog.Logger
 }
 
 // New builds every service.
@@ -81,6 +83,7 @@ func New(options Options) (*App, error) {
 		Media:       mediaStore,
 		RateLimiter: ratelimit.NewLimiter(options.Clock, options.RateLimitMultiplier),
 	}
+	liveDrives := livedrive.NewService(dependencies)
 	handler, err := httpapi.NewHandler(dependencies, httpapi.Services{
 		Accounts:      account.NewService(dependencies, options.PasswordHashCost),
 		Billing:       billing.NewService(dependencies, options.PurchaseVerifier),
@@ -90,7 +93,7 @@ func New(options Options) (*App, error) {
 		Groups:        group.NewService(dependencies),
 		Inbox:         inbox.NewService(dependencies),
 		Leaderboards:  leaderboard.NewService(dependencies),
-		LiveDrives:    livedrive.NewService(dependencies),
+		LiveDrives:    liveDrives,
 		Moderation:    moderation.NewService(dependencies),
 		Profiles:      profile.NewService(dependencies),
 		Routes:        route.NewService(dependencies, options.RoadGraph),
@@ -102,7 +105,7 @@ func New(options Options) (*App, error) {
 	dependencies.Jobs.Register("deliver mail", mail.DeliveryInterval, dispatcher.DeliverDueMails)
 	dependencies.Jobs.Register("delete unreferenced photos", media.CleanupInterval, mediaStore.DeleteUnreferencedPhotos)
 	dependencies.Jobs.Register("delete full rate limit buckets", ratelimit.CleanupInterval, dependencies.RateLimiter.DeleteFullBuckets)
-	return &App{Handler: handler, Jobs: dependencies.Jobs, logger: options.Logger}, nil
+	return &App{Handler: handler, Jobs: dependencies.Jobs, CloseSockets: liveDrives.CloseConnections, logger: options.Logger}, nil
 }
 
 // Serve handles requests on listenAddress and runs the jobs. When ctx is cancelled it waits for requests in progress.
@@ -113,6 +116,7 @@ func (a *App) Serve(ctx context.Context, listenAddress string) error {
 	}
 	a.logger.InfoContext(ctx, "listening", "listenAddress", listener.Addr().String())
 	server := &http.Server{Handler: a.Handler, ReadHeaderTimeout: readHeaderTimeout, IdleTimeout: idleTimeout, MaxHeaderBytes: maxHeaderBytes}
+	server.RegisterOnShutdown(a.CloseSockets)
 
 	tasks, ctx := errgroup.WithContext(ctx)
 	tasks.Go(func() error {

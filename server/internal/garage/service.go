@@ -10,6 +10,7 @@ import (
 
 	"camber/server/internal/apimodel"
 	"camber/server/internal/apperror"
+	"camber/server/internal/broadcast"
 	"camber/server/internal/database"
 	"camber/server/internal/feature"
 )
@@ -18,13 +19,14 @@ const maxCarCount = 50
 
 // Service holds the garage rules. Every signed-in user may see a car, and only its owner may change it.
 type Service struct {
-	db    *database.DB
-	clock clockwork.Clock
+	db      *database.DB
+	clock   clockwork.Clock
+	changes *broadcast.ChangeFeed
 }
 
 // NewService returns a Service.
 func NewService(dependencies feature.Dependencies) *Service {
-	return &Service{db: dependencies.DB, clock: dependencies.Clock}
+	return &Service{db: dependencies.DB, clock: dependencies.Clock, changes: dependencies.Changes}
 }
 
 // ListCars returns the garage of ownerID.
@@ -67,6 +69,7 @@ func (s *Service) CreateCar(ctx context.Context, ownerID uuid.UUID, input apimod
 	if err != nil {
 		return apimodel.Car{}, err
 	}
+	s.changes.Publish(ctx, broadcast.Change{UserID: ownerID})
 	return s.GetCar(ctx, carID)
 }
 
@@ -85,6 +88,7 @@ func (s *Service) UpdateCar(ctx context.Context, ownerID, carID uuid.UUID, input
 	if err != nil {
 		return apimodel.Car{}, err
 	}
+	s.changes.Publish(ctx, broadcast.Change{UserID: ownerID})
 	return s.GetCar(ctx, carID)
 }
 
@@ -97,5 +101,6 @@ func (s *Service) DeleteCar(ctx context.Context, ownerID, carID uuid.UUID) error
 	if rowCount == 0 {
 		return apperror.NewNotFound("car", carID)
 	}
+	s.changes.Publish(ctx, broadcast.Change{UserID: ownerID})
 	return nil
 }
