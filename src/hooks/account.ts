@@ -5,12 +5,14 @@ import type {
   PasswordResetRequest,
   SignInInput,
   SignUpInput,
+  User,
   UserPatch,
 } from '@/domain/apiTypes';
 import * as accountApi from '@/services/api/account';
 import type { ApiClient } from '@/services/api/client';
 import { transientQueryOptions } from '@/services/api/queryClient';
 import { getDeviceTimeZone } from '@/utils/time';
+import { useCurrentUser } from './useCurrentUser';
 import { useServices } from './useServices';
 
 function useAuthentication<Input>(
@@ -56,6 +58,15 @@ export function useUpdateCurrentUser({ hasInlineError = false } = {}): UseMutati
   });
 }
 
+type SettingsPatch = Pick<UserPatch, 'unit' | 'ghostMode' | 'emailNoticesEnabled'>;
+
+/** user shows a change at once, and goes back if saving it fails. */
+export function useAccountSettings(): { user: User; changeSettings: (patch: SettingsPatch) => void } {
+  const { mutate, isPending, variables } = useUpdateCurrentUser();
+  const pendingPatch: SettingsPatch = isPending ? variables : {};
+  return { user: { ...useCurrentUser(), ...pendingPatch }, changeSettings: mutate };
+}
+
 /** Keeps the stored user current, and the account's time zone equal to the phone's. */
 export function useAccountRefresh(): void {
   const { api, auth } = useServices();
@@ -70,4 +81,9 @@ export function useAccountRefresh(): void {
       return user;
     },
   });
+}
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const { auth } = useServices();
+  return useMutation({ mutationFn: () => auth.deleteAccount() });
 }

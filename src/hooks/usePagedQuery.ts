@@ -16,6 +16,7 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
+  refetchInterval?: number;
   /** Keeps the previous results visible while new ones load, and saves none of them. */
   isSearch?: boolean;
 }
@@ -27,16 +28,10 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
-export function usePagedQuery<Item>({
-  queryKey,
-  fetchPage,
-  enabled,
-  isSearch,
-}: PagedQueryOptions<Item>): PagedQuery<Item> {
+export function usePagedQuery<Item>({ fetchPage, isSearch, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...(isSearch && { ...transientQueryOptions, placeholderData: keepPreviousData }),
-    queryKey,
-    enabled,
+    ...options,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page: Page<Item>) => page.nextCursor,

@@ -10,6 +10,7 @@ import { CelebrationHost } from '@/components/profile/CelebrationHost';
 import { RecorderBar } from '@/components/recorder/RecorderBar';
 import { Icon, type IconName } from '@/components/ui';
 import { useAccountRefresh } from '@/hooks/account';
+import { usePurchaseRecovery } from '@/hooks/billing';
 import { DriveLogScreen } from '@/screens/driveSession/DriveLogScreen';
 import { EventsScreen } from '@/screens/event/EventsScreen';
 import { GroupsScreen } from '@/screens/group/GroupsScreen';
@@ -43,6 +44,7 @@ export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   useAccountRefresh();
+  usePurchaseRecovery();
   usePendingLink();
 
   return (

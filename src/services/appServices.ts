@@ -28,7 +28,7 @@ export function createAppServices(device: Device): AppServices {
   const sessionSync = createSessionSyncService(core);
   const recorder = createRecorderService(core, sessionSync);
   const guidance = createGuidanceService(core, recorder);
-  const liveDrive = createLiveDriveService(core, recorder, guidance);
+  const liveDrive = createLiveDriveService(core, recorder, guidance, eventSync);
   const offlineRegions = new OfflineRegionService(core.database, device.tilePacks);
   const queryCache = createQueryCachePersistence(core.queryClient, core.database);
   core.auth.addServices(queryCache, eventSync, sessionSync, recorder, guidance, liveDrive, offlineRegions);

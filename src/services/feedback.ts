@@ -13,7 +13,7 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
 }
 
 export function showSuccessToast(message: string): void {
-  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(logError('play haptic'));
+  playSuccessHaptic();
   Toast.show({ type: 'success', text1: message, visibilityTime: 2500 });
 }
 
@@ -28,4 +28,8 @@ export function showErrorToast(error: unknown): void {
 
 export function playSelectionHaptic(): void {
   Haptics.selectionAsync().catch(logError('play haptic'));
+}
+
+export function playSuccessHaptic(): void {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(logError('play haptic'));
 }

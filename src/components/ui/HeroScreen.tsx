@@ -22,6 +22,7 @@ interface HeroScreenProps extends PropsWithChildren {
   /** 'floating' suits a map. */
   buttonVariant?: 'scrim' | 'floating';
   actions?: IconAction[];
+  isTabRoot?: boolean;
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<ScrollView>;
@@ -29,7 +30,7 @@ interface HeroScreenProps extends PropsWithChildren {
 
 /** A detail screen whose bar turns solid as its hero scrolls away. */
 export function HeroScreen(props: HeroScreenProps): ReactNode {
-  const { title, hero, buttonVariant = 'scrim', actions, footer, onRefresh, scrollRef, children } = props;
+  const { title, hero, buttonVariant = 'scrim', actions, isTabRoot, footer, onRefresh, scrollRef, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const pullToRefresh = usePullToRefresh(onRefresh);
@@ -45,6 +46,7 @@ export function HeroScreen(props: HeroScreenProps): ReactNode {
         <ScreenHeader
           title={isBarSolid ? title : undefined}
           actions={actions}
+          isTabRoot={isTabRoot}
           buttonVariant={isBarSolid ? 'plain' : buttonVariant}
         />
       </View>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/theme';
 import { IconButton, type IconAction, type IconButtonVariant } from './IconButton';
 import { Row } from './Stack';
@@ -15,13 +15,24 @@ export interface ScreenHeaderProps {
   title?: string;
   actions?: IconAction[];
   buttonVariant?: IconButtonVariant;
+  /** A tab has no Back button. */
+  isTabRoot?: boolean;
 }
 
 /** The bar of a pushed screen: Back, a centred title and actions. */
-export function ScreenHeader({ title, actions = [], buttonVariant = 'plain' }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  actions = [],
+  buttonVariant = 'plain',
+  isTabRoot,
+}: ScreenHeaderProps): ReactNode {
   return (
     <Row gap="sm" style={[styles.bar, buttonVariant === 'plain' && styles.plainBar]}>
-      <BackButton variant={buttonVariant} />
+      {isTabRoot ? (
+        <View style={{ width: actions.length * sizes.touchTarget }} />
+      ) : (
+        <BackButton variant={buttonVariant} />
+      )}
       <Typography
         role={title ? 'heading' : undefined}
         variant="section"

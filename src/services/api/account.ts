@@ -40,3 +40,7 @@ export async function updateCurrentUser(api: ApiClient, patch: UserPatch): Promi
 export async function sendEmailConfirmation(api: ApiClient): Promise<void> {
   await api.post('/me/email-confirmation');
 }
+
+export async function deleteCurrentUser(api: ApiClient): Promise<void> {
+  await api.delete('/me');
+}

@@ -3,7 +3,7 @@ import type { Authentication, User } from '@/domain/apiTypes';
 import { useAccountStore } from '@/store/account.store';
 import { logError } from '@/utils/logError';
 import { createSerialQueue } from '@/utils/serialQueue';
-import { revokeToken } from '../api/account';
+import { deleteCurrentUser, revokeToken } from '../api/account';
 import { createApiClient, type ApiClient } from '../api/client';
 import type { TokenStorage } from '../device/tokenStorage';
 import type { SignOutReason, UserScopedService } from './userScopedService';
@@ -64,17 +64,14 @@ export class AuthService {
   }
 
   signOut(reason: SignOutReason): Promise<void> {
+    return this.enqueue(() => this.deactivate(reason));
+  }
+
+  deleteAccount(): Promise<void> {
+    // In one queued operation, so that a concurrent request's 401 cannot sign out first and keep the local data.
     return this.enqueue(async () => {
-      if (!this.credentials) return;
-      const { userId, token } = this.credentials;
-      for (const service of [...this.services].reverse()) {
-        await service.deactivate(userId, reason).catch(logError('deactivate service'));
-      }
-      if (reason === 'userRequest') revokeToken(this.api, token).catch(logError('revoke token'));
-      this.credentials = null;
-      useAccountStore.setState({ user: null });
-      await AsyncStorage.removeItem(USER_STORAGE_KEY);
-      await this.tokenStorage.deleteToken();
+      await deleteCurrentUser(this.api);
+      await this.deactivate('accountDeleted');
     });
   }
 
@@ -82,5 +79,18 @@ export class AuthService {
     this.credentials = { userId: user.id, token };
     useAccountStore.setState({ user });
     for (const service of this.services) await service.activate(user.id).catch(logError('activate service'));
+  }
+
+  private async deactivate(reason: SignOutReason): Promise<void> {
+    if (!this.credentials) return;
+    const { userId, token } = this.credentials;
+    for (const service of [...this.services].reverse()) {
+      await service.deactivate(userId, reason).catch(logError('deactivate service'));
+    }
+    if (reason === 'userRequest') revokeToken(this.api, token).catch(logError('revoke token'));
+    this.credentials = null;
+    useAccountStore.setState({ user: null });
+    await AsyncStorage.removeItem(USER_STORAGE_KEY);
+    await this.tokenStorage.deleteToken();
   }
 }
