@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createElement, Fragment } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import initSqlJs from 'sql.js';
 import { createAppServices, type AppServices } from '@/services/appServices';
 import { unavailableBilling } from '@/services/device/billing';
 import type { Device } from '@/services/device/device';
@@ -15,19 +14,8 @@ import { FakeReminderScheduler } from './fakes/fakeReminders';
 import { FakeShareSheet } from './fakes/fakeShareSheet';
 import { FakeSpeechSynthesizer } from './fakes/fakeSpeech';
 import { FakeTilePackStore } from './fakes/fakeTilePacks';
+import { openMemorySqlConnection } from './memorySqlConnection';
 import { getTestApiUrl, type TestAccount } from './testAccount';
-
-export async function openMemorySqlConnection(): Promise<SqlConnection> {
-  const database = new (await initSqlJs()).Database();
-  return {
-    execAsync: async (sql) => void database.exec(sql),
-    runAsync: async (sql, parameters) => database.run(sql, parameters),
-    async getAllAsync(sql, parameters) {
-      const [{ columns, values } = { columns: [], values: [] }] = database.exec(sql, parameters);
-      return values.map((row) => Object.fromEntries(columns.map((name, index) => [name, row[index]]))) as never;
-    },
-  };
-}
 
 /** Exposes its props on the element with testID "mapRenderer". */
 function FakeMapRenderer(props: MapRendererProps) {

@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import type { BoundingBox } from '@/domain/geometry';
 import { useOfflineRegionsStore } from '@/store/offlineRegions.store';
 import { FakeTilePackStore } from '@/testing/fakes/fakeTilePacks';
-import { openMemorySqlConnection } from '@/testing/testServices';
+import { openMemorySqlConnection } from '@/testing/memorySqlConnection';
 import { LocalDatabase } from '../storage/localDatabase';
 import { OfflineRegionService } from './offlineRegionService';
 

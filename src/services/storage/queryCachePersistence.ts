@@ -1,67 +1,78 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import { logError } from '@/utils/logError';
 import { hasErrorStatus } from '../api/client';
 import type { UserScopedService } from '../auth/userScopedService';
 import type { LocalDatabase } from './localDatabase';
 
-// SQLite holds the cache, because AsyncStorage on Android cannot read a value above 2 MB.
-const migrations = ['CREATE TABLE query_caches (user_id TEXT PRIMARY KEY, content TEXT NOT NULL)'];
+// When a cached response changes shape, append 'DELETE FROM cached_queries'.
+const migrations = [
+  `CREATE TABLE cached_queries (
+    user_id TEXT NOT NULL,
+    query_key TEXT NOT NULL,
+    data TEXT NOT NULL,
+    updated_at_ms INTEGER NOT NULL,
+    PRIMARY KEY (user_id, query_key)
+  )`,
+];
 
-const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+/** Bounds the work at launch. */
+const MAX_QUERY_COUNT = 300;
 
-/** Change this when a cached response changes shape: the saved cache is then discarded and refetched. */
-const CACHE_VERSION = '1';
+interface CachedQueryRow {
+  query_key: string;
+  data: string;
+  updated_at_ms: number;
+}
 
-/** Saves the signed-in user's server responses for offline use, and deletes them at sign-out. */
+/**
+ * Saves the signed-in user's server responses for offline use, and deletes them at sign-out. Each response is a row,
+ * because TanStack's persister would serialize every route geometry in the cache after each request.
+ */
 export function createQueryCachePersistence(queryClient: QueryClient, database: LocalDatabase): UserScopedService {
-  let activeUserId: string | null = null;
   let unsubscribe: (() => void) | undefined;
 
-  const storage = {
-    async getItem(userId: string): Promise<string | undefined> {
-      const [row] = await database.readRows<{ content: string }>('SELECT content FROM query_caches WHERE user_id = ?', [
-        userId,
-      ]);
-      return row?.content;
-    },
-    async setItem(userId: string, content: string): Promise<void> {
-      // Writes are throttled, so one can arrive after sign-out.
-      if (userId === activeUserId)
-        await database.runStatement('REPLACE INTO query_caches VALUES (?, ?)', [userId, content]);
-    },
-    removeItem: (userId: string): Promise<void> =>
-      database.runStatement('DELETE FROM query_caches WHERE user_id = ?', [userId]),
-  };
+  async function restoreQueries(userId: string): Promise<void> {
+    await database.migrate('queryCache', migrations);
+    await database.runStatement(
+      'DELETE FROM cached_queries WHERE rowid NOT IN (SELECT rowid FROM cached_queries ORDER BY updated_at_ms DESC LIMIT ?)',
+      [MAX_QUERY_COUNT],
+    );
+    for (const row of await database.readRows<CachedQueryRow>('SELECT * FROM cached_queries WHERE user_id = ?', [
+      userId,
+    ])) {
+      queryClient.setQueryData(JSON.parse(row.query_key) as QueryKey, JSON.parse(row.data), {
+        updatedAt: row.updated_at_ms,
+      });
+    }
+    void queryClient.invalidateQueries({ refetchType: 'none' });
+  }
+
+  function saveQuery(userId: string, { queryHash, state }: Query): Promise<void> {
+    const row = [userId, queryHash, JSON.stringify(state.data), state.dataUpdatedAt];
+    return database.runStatement('REPLACE INTO cached_queries VALUES (?, ?, ?, ?)', row);
+  }
+
+  function deleteQuery(userId: string, { queryHash }: Query): Promise<void> {
+    return database.runStatement('DELETE FROM cached_queries WHERE user_id = ? AND query_key = ?', [userId, queryHash]);
+  }
 
   return {
     async activate(userId) {
-      activeUserId = userId;
       queryClient.removeQueries();
-      await database.migrate('queryCache', migrations);
-      const options = {
-        queryClient,
-        persister: createAsyncStoragePersister({ storage, key: userId }),
-        buster: CACHE_VERSION,
-      };
-      await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS });
-      void queryClient.invalidateQueries({ refetchType: 'none' });
-      unsubscribe = persistQueryClientSubscribe({
-        ...options,
-        dehydrateOptions: { shouldDehydrateQuery: shouldSaveQuery },
+      await restoreQueries(userId);
+      unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+        const query = event.query as Query;
+        if (query.meta?.isTransient) return;
+        const actionType = event.type === 'updated' ? event.action.type : event.type;
+        if (actionType === 'success') saveQuery(userId, query).catch(logError('save query'));
+        const isGone = actionType === 'removed' || (actionType === 'error' && hasErrorStatus(query.state.error, 404));
+        if (isGone) deleteQuery(userId, query).catch(logError('delete saved query'));
       });
     },
     async deactivate(userId) {
-      activeUserId = null;
       unsubscribe?.();
-      await storage.removeItem(userId);
       queryClient.removeQueries();
+      await database.runStatement('DELETE FROM cached_queries WHERE user_id = ?', [userId]);
     },
   };
-}
-
-/** The library's default would drop a query whose refetch failed, which is when its data is needed. */
-function shouldSaveQuery({ state, meta }: Query): boolean {
-  const isRecent = Date.now() - state.dataUpdatedAt < MAX_AGE_MS;
-  return state.data !== undefined && isRecent && !meta?.isTransient && !hasErrorStatus(state.error, 404);
 }
