@@ -28,7 +28,11 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/Andorra',
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    // Without a GPU, compositing in software is much faster than on an emulated one.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic', '--disable-gpu-compositing', '--disable-gpu-rasterization'],
+    },
   },
   webServer: {
     command: 'npm run dev:metro -- --localhost',

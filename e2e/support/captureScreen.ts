@@ -7,8 +7,8 @@ const regularViewport = { width: 390, height: 844 };
 
 const variants = [
   { name: 'light', colorScheme: 'light', viewport: regularViewport },
-  { name: 'dark', colorScheme: 'dark', viewport: regularViewport },
   { name: 'small', colorScheme: 'light', viewport: { width: 320, height: 568 } },
+  { name: 'dark', colorScheme: 'dark', viewport: regularViewport },
 ] as const;
 
 async function waitUntilSettled(page: Page) {
@@ -30,5 +30,5 @@ export async function captureScreen({ page }: AppPage, name: string) {
       style: '#development-menu { display: none }',
     });
   }
-  await page.setViewportSize(regularViewport);
+  await page.emulateMedia({ colorScheme: 'light' });
 }

@@ -26,33 +26,52 @@ export class ApiServerProcess {
   url = '';
   private readonly directory = mkdtempSync(path.join(tmpdir(), 'camber-'));
   readonly mailDirectory = path.join(this.directory, 'mail');
+  private readonly binaryPath = path.join(this.directory, 'server');
+  private environment = process.env;
   private child: ChildProcess | undefined;
 
   async start(runnerName: string, environment: Record<string, string> = {}): Promise<void> {
-    const binaryPath = path.join(this.directory, 'server');
-    execFileSync('go', ['build', '-o', binaryPath, './dev'], { cwd: SERVER_DIRECTORY, stdio: 'inherit' });
+    const buildEnvironment = { ...process.env, CGO_ENABLED: '0' };
+    execFileSync('go', ['build', '-buildvcs=false', '-ldflags=-s', '-o', this.binaryPath, './dev'], {
+      cwd: SERVER_DIRECTORY,
+      env: buildEnvironment,
+      stdio: 'inherit',
+    });
     const listenAddress = `127.0.0.1:${await findFreePort()}`;
     this.url = `http://${listenAddress}`;
-    this.child = spawn(binaryPath, {
-      stdio: 'inherit',
-      env: {
-        ...process.env,
-        LISTEN_ADDR: listenAddress,
-        PUBLIC_BASE_URL: this.url,
-        MEDIA_DIRECTORY: path.join(this.directory, 'media'),
-        MAIL_DIRECTORY: this.mailDirectory,
-        SCRATCH_DATABASE_SUFFIX: runnerName + (process.env.TEST_DATABASE_SUFFIX ?? ''),
-        ...environment,
-      },
-    });
+    this.environment = {
+      ...process.env,
+      LISTEN_ADDR: listenAddress,
+      PUBLIC_BASE_URL: this.url,
+      MEDIA_DIRECTORY: path.join(this.directory, 'media'),
+      MAIL_DIRECTORY: this.mailDirectory,
+      SCRATCH_DATABASE_SUFFIX: runnerName + (process.env.TEST_DATABASE_SUFFIX ?? ''),
+      ...environment,
+    };
+    await this.spawnProcess(this.environment);
+  }
+
+  /** Kills the server, and after downtimeMs starts it again on the same port and data. */
+  async restart(downtimeMs = 0): Promise<void> {
+    await this.killProcess();
+    await sleep(downtimeMs);
+    await this.spawnProcess({ ...this.environment, KEEP_SCRATCH_DATABASE: '1' });
+  }
+
+  async stop(): Promise<void> {
+    await this.killProcess();
+    rmSync(this.directory, { recursive: true });
+  }
+
+  private async spawnProcess(env: NodeJS.ProcessEnv): Promise<void> {
+    this.child = spawn(this.binaryPath, { stdio: 'inherit', env });
     while (!(await fetch(`${this.url}/healthz`).catch(() => null))?.ok) {
       if (this.child.exitCode !== null) throw new Error(`API server exited with code ${this.child.exitCode}`);
       await sleep(100);
     }
   }
 
-  async stop(): Promise<void> {
+  private async killProcess(): Promise<void> {
     if (this.child?.kill('SIGKILL')) await once(this.child, 'exit');
-    rmSync(this.directory, { recursive: true });
   }
 }
