@@ -13,6 +13,7 @@ sql:
         emit_empty_slices: true
         emit_pointers_for_null_types: true
         initialisms: [id, url, rsvp]
+        rename: { live_drife: LiveDrive }
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }

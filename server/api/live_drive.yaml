@@ -86,7 +86,7 @@ paths:
       summary: Get the outcome of each car in an event's ended drives.
       responses:
         '200':
-          description: The summary, which is empty for a caller who could not have joined.
+          description: The summary, which is empty while a drive runs and for a caller who could not have joined.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/LiveDriveSummary' }

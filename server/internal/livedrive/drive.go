@@ -116,7 +116,7 @@ func requireManager(ctx context.Context, queries *database.Queries, userID, driv
 }
 
 // lockRunningDrive keeps the drive from ending, and other users from joining it, until the transaction ends.
-func lockRunningDrive(ctx context.Context, queries *database.Queries, driveID uuid.UUID) (database.LockLiveDriveRow, error) {
+func lockRunningDrive(ctx context.Context, queries *database.Queries, driveID uuid.UUID) (database.LiveDrive, error) {
 	drive, err := queries.LockLiveDrive(ctx, driveID)
 	if err != nil {
 		return drive, fmt.Errorf("lock live drive %s: %w", driveID, err)

@@ -64,7 +64,7 @@ func authorizeJoin(ctx context.Context, queries *database.Queries, userID, drive
 	return participant, nil
 }
 
-func getAdmittedStatus(drive database.LockLiveDriveRow) string {
+func getAdmittedStatus(drive database.LiveDrive) string {
 	if drive.EventID != nil {
 		return string(apimodel.ParticipantStatusOnTheWay)
 	}
@@ -106,14 +106,14 @@ func (s *Service) LeaveDrive(ctx context.Context, device Device, driveID uuid.UU
 
 // AdmitParticipant lets a waiting user into a drive, as its starter or an organizer.
 func (s *Service) AdmitParticipant(ctx context.Context, managerID, driveID, userID uuid.UUID) error {
-	return s.manageDrive(ctx, managerID, driveID, func(ctx context.Context, queries *database.Queries, drive database.LockLiveDriveRow) error {
+	return s.manageDrive(ctx, managerID, driveID, func(ctx context.Context, queries *database.Queries, drive database.LiveDrive) error {
 		return queries.AdmitParticipant(ctx, database.AdmitParticipantParams{LiveDriveID: driveID, UserID: userID, Status: getAdmittedStatus(drive)})
 	})
 }
 
 // RemoveParticipant takes a user out of a drive, as its starter or an organizer. The user needs admission to return.
 func (s *Service) RemoveParticipant(ctx context.Context, managerID, driveID, userID uuid.UUID) error {
-	return s.manageDrive(ctx, managerID, driveID, func(ctx context.Context, queries *database.Queries, _ database.LockLiveDriveRow) error {
+	return s.manageDrive(ctx, managerID, driveID, func(ctx context.Context, queries *database.Queries, _ database.LiveDrive) error {
 		if err := queries.RevokeLiveDriveStarter(ctx, database.RevokeLiveDriveStarterParams{ID: driveID, UserID: userID}); err != nil {
 			return err
 		}
@@ -123,7 +123,7 @@ func (s *Service) RemoveParticipant(ctx context.Context, managerID, driveID, use
 	})
 }
 
-func (s *Service) manageDrive(ctx context.Context, managerID, driveID uuid.UUID, change func(context.Context, *database.Queries, database.LockLiveDriveRow) error) error {
+func (s *Service) manageDrive(ctx context.Context, managerID, driveID uuid.UUID, change func(context.Context, *database.Queries, database.LiveDrive) error) error {
 	return s.changeDrive(ctx, driveID, func(ctx context.Context, queries *database.Queries) error {
 		if err := requireManager(ctx, queries, managerID, driveID); err != nil {
 			return err

@@ -22,7 +22,7 @@ ON CONFLICT DO NOTHING;
 SELECT id FROM live_drives WHERE coalesce(event_id, group_id) = @target_id::uuid AND ended_at IS NULL;
 
 -- name: LockLiveDrive :one
-SELECT event_id, ended_at FROM live_drives WHERE id = $1 FOR NO KEY UPDATE;
+SELECT * FROM live_drives WHERE id = $1 FOR NO KEY UPDATE;
 
 -- name: GetLiveDriveAccess :one
 SELECT * FROM live_drive_access WHERE live_drive_id = $1 AND user_id = $2;

@@ -84,13 +84,13 @@ WHERE ranked.join_rank <= 3
 ORDER BY ranked.join_rank;
 
 -- name: ListEventParticipants :many
--- Each user's latest part in an ended drive of the event, of the drives that the viewer could join.
+-- Each user's latest part in the event's drives that the viewer could join, once none is running.
 SELECT DISTINCT ON (users.display_name, users.id) users.id, users.display_name, users.avatar_url, users.ghost_mode,
     participants.status, EXISTS (SELECT 1 FROM event_routes WHERE event_routes.event_id = @event_id::uuid) AS has_route
 FROM live_drives
 JOIN live_drive_access ON live_drive_access.live_drive_id = live_drives.id
 JOIN live_drive_participants AS participants ON participants.live_drive_id = live_drives.id
 JOIN users ON users.id = participants.user_id
-WHERE live_drives.event_id = @event_id::uuid AND live_drives.ended_at IS NOT NULL
-    AND live_drive_access.user_id = @viewer_id AND participants.status <> 'waiting'
+WHERE live_drives.event_id = @event_id::uuid AND live_drive_access.user_id = @viewer_id AND participants.status <> 'waiting'
+    AND NOT EXISTS (SELECT 1 FROM live_drives AS running WHERE running.event_id = @event_id::uuid AND running.ended_at IS NULL)
 ORDER BY users.display_name, users.id, live_drives.started_at DESC;
