@@ -6,6 +6,7 @@ import {
   setCommentPin,
   type CommentPin,
 } from '@/services/api/eventComments';
+import { EVENT_POLL_INTERVAL_MS } from './events';
 import { useEventMutation, type EventMutation } from './useEventMutation';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useServices } from './useServices';
@@ -15,6 +16,7 @@ export function useComments(eventId: string): PagedQuery<EventComment> {
   return usePagedQuery({
     queryKey: ['events', 'comments', eventId],
     fetchPage: (cursor) => listComments(api, eventId, cursor),
+    refetchInterval: EVENT_POLL_INTERVAL_MS,
   });
 }
 

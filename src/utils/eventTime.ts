@@ -1,3 +1,4 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
 import dayjs, { extend, type Dayjs } from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
@@ -15,8 +16,9 @@ export const TIME_FORMAT = 'HH:mm';
 const MS_PER_MINUTE = 60_000;
 const MAX_OVERNIGHT_DELAY_HOURS = 6;
 
+/** Approximate near a border between zones. */
 export function findTimeZoneAt({ lat, lon }: Coordinate): string {
-  return dayjs.tz.guess();
+  return lookUpTimeZone(lat, lon);
 }
 
 export function convertToZone(instant: string | number, timeZone: string): Dayjs {

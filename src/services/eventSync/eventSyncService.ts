@@ -6,6 +6,7 @@ import { logError } from '@/utils/logError';
 import { createSerialQueue } from '@/utils/serialQueue';
 import { hasErrorStatus } from '../api/client';
 import { getEvent, listEvents, reportReadiness } from '../api/events';
+import { invalidateResources } from '../api/queryClient';
 import type { UserScopedService } from '../auth/userScopedService';
 import type { CoreServices } from '../coreServices';
 import { buildReminders } from './eventReminders';
@@ -94,13 +95,13 @@ export class EventSyncService implements UserScopedService {
       if (isCurrent && !(copy && isUnreported(copy, storage.userId))) outdatedEventIds.delete(id);
     }
     for (const eventId of outdatedEventIds) {
-      if (storage !== this.storage) return;
-      await this.core.queryClient.prefetchQuery({
-        queryKey: getEventQueryKey(eventId),
-        queryFn: () => this.refreshEvent(eventId),
-        staleTime: 0,
+      const event = await this.refreshEvent(eventId).catch((error: unknown) => {
+        if (!hasErrorStatus(error, 404)) throw error;
       });
+      if (storage !== this.storage) return;
+      this.core.queryClient.setQueryData(getEventQueryKey(eventId), event);
     }
+    if (outdatedEventIds.size > 0) invalidateResources(this.core.queryClient, ['events']);
   }
 
   async requestReminderPermission(): Promise<void> {

@@ -68,7 +68,7 @@ export function RsvpForm({ event, onDone }: { event: Event; onDone: () => void }
     const isConfirmed = await requestConfirmation({
       title: 'Cancel your RSVP?',
       message: `You give up your place for ${event.title}.`,
-      confirmLabel: 'Cancel RSVP',
+      confirmLabel: 'I’m not going',
       cancelLabel: 'Keep it',
       isDestructive: true,
     });
