@@ -30,6 +30,9 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 		if photoURLs, err = queries.DeleteMediaFilesOfUser(ctx, userID); err != nil {
 			return fmt.Errorf("delete media rows: %w", err)
 		}
+		if err := queries.RemovePhoneViewer(ctx, userID); err != nil {
+			return fmt.Errorf("remove phone viewer: %w", err)
+		}
 		return queries.DeleteUser(ctx, userID)
 	})
 	if err != nil {

@@ -35,3 +35,6 @@ DELETE FROM media_files WHERE owner_id = $1 RETURNING url;
 
 -- name: DeleteUser :exec
 DELETE FROM users WHERE id = $1;
+
+-- name: RemovePhoneViewer :exec
+UPDATE rsvps SET phone_viewer_ids = array_remove(phone_viewer_ids, @user_id::uuid) WHERE @user_id::uuid = ANY(phone_viewer_ids);
