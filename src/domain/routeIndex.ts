@@ -39,7 +39,7 @@ export function findSegmentIndex({ distancesM }: RouteIndex, routeProgressM: num
   let lowIndex = 0;
   let highIndex = distancesM.length - 2;
   while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+    const middleIndex = (lowIndex + highIndex + 1) >> 1;
     if (distancesM[middleIndex] <= routeProgressM) lowIndex = middleIndex;
     else highIndex = middleIndex - 1;
   }
@@ -66,33 +66,47 @@ function projectOnSegment({ points, distancesM }: RouteIndex, index: number, pos
   };
 }
 
-/** The route approaches a position by at most one metre per metre, so the segments in between are skipped. */
-function findNextSegmentIndex(route: RouteIndex, index: number, excessOffsetM: number): number {
-  return Math.max(index + 1, findSegmentIndex(route, route.distancesM[index + 1] + excessOffsetM));
+/** Calls visitSegment for each segment from firstIndex on that is within radiusM. It returns the radius to continue with. */
+function visitNearbySegments(
+  route: RouteIndex,
+  position: LatLon,
+  { firstIndex, radiusM }: { firstIndex: number; radiusM: number },
+  visitSegment: (projection: RouteProjection) => number,
+): void {
+  const ruler = createRuler(position[0]);
+  const target = toLonLat(position);
+  for (let index = firstIndex; index < route.points.length - 1;) {
+    const offsetM = ruler.pointToSegmentDistance(
+      target,
+      toLonLat(route.points[index]),
+      toLonLat(route.points[index + 1]),
+    );
+    if (offsetM <= radiusM) {
+      radiusM = visitSegment(projectOnSegment(route, index++, position));
+    } else {
+      // The route approaches position by at most one metre per metre, so the segments in between are skipped.
+      index = Math.max(index + 1, findSegmentIndex(route, route.distancesM[index + 1] + offsetM - radiusM));
+    }
+  }
 }
 
 /** Returns the projection of position on every segment within radiusM, in route order. */
 export function findProjections(route: RouteIndex, position: LatLon, radiusM: number): RouteProjection[] {
   const projections: RouteProjection[] = [];
-  for (let index = 0; index < route.points.length - 1;) {
-    const projection = projectOnSegment(route, index, position);
-    if (projection.offsetM <= radiusM) projections.push(projection);
-    index = findNextSegmentIndex(route, index, projection.offsetM - radiusM);
-  }
+  visitNearbySegments(route, position, { firstIndex: 0, radiusM }, (projection) => {
+    projections.push(projection);
+    return radiusM;
+  });
   return projections;
 }
 
-// Segments that cannot be this much nearer than the best one are skipped.
-const NEAREST_OFFSET_RATIO = 0.95;
-
-/** Returns the nearest point, to within 5%, of the route from the segment at fromProgressM onwards. */
+/** Returns the nearest point of the route from the segment at fromProgressM onwards. */
 export function findNearestProjection(route: RouteIndex, position: LatLon, fromProgressM: number = 0): RouteProjection {
-  let index = findSegmentIndex(route, fromProgressM);
-  let nearest = projectOnSegment(route, index, position);
-  while (index < route.points.length - 1) {
-    const projection = projectOnSegment(route, index, position);
+  const firstIndex = findSegmentIndex(route, fromProgressM);
+  let nearest = projectOnSegment(route, firstIndex, position);
+  visitNearbySegments(route, position, { firstIndex, radiusM: nearest.offsetM }, (projection) => {
     if (projection.offsetM < nearest.offsetM) nearest = projection;
-    index = findNextSegmentIndex(route, index, projection.offsetM - nearest.offsetM * NEAREST_OFFSET_RATIO);
-  }
+    return nearest.offsetM;
+  });
   return nearest;
 }

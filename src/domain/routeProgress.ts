@@ -1,4 +1,4 @@
-import { calculateBearingDeg, calculateDistanceM, calculateTurnDeg, toLatLon, type LatLon } from './geometry';
+import { calculateBearingDeg, calculateDistanceM, calculateTurnDeg, toLatLon } from './geometry';
 import type { LocationFix } from './locationFix';
 import { findProjections, type RouteIndex, type RouteProjection } from './routeIndex';
 
@@ -22,7 +22,8 @@ export interface RouteProgress {
   /** Whether the car has been on the route before its finish zone. Passing the end without that is no finish. */
   canFinish: boolean;
   hasFinished: boolean;
-  position: LatLon | null;
+  /** The last fix that showed movement. */
+  lastFix: LocationFix | null;
   /** Ordered by cost. Empty until the car first reaches the route. */
   hypotheses: Hypothesis[];
 }
@@ -38,7 +39,7 @@ export const initialRouteProgress: RouteProgress = {
   hasDeparted: false,
   canFinish: false,
   hasFinished: false,
-  position: null,
+  lastFix: null,
   hypotheses: [],
 };
 
@@ -47,15 +48,17 @@ const FINISH_RADIUS_M = 50;
 // The length of the start zone and of the finish zone.
 const END_ZONE_M = 500;
 const MIN_MOVING_SPEED_MPS = 2;
+const MAX_SPEED_MPS = 70;
 // A parked receiver drifts by less than this.
 const MIN_STATIONARY_STEP_M = 30;
 const OFF_ROUTE_FIX_COUNT = 5;
+const OFF_ROUTE_DISTANCE_M = 300;
 const MAX_HYPOTHESIS_COUNT = 4;
 const MIN_HYPOTHESIS_SPACING_M = 30;
 
 const OFFSET_SCALE_M = 18;
 const REVERSE_HEADING_COST = 5;
-const JUMP_COST_WEIGHT = 3;
+const JUMP_COST_WEIGHT = 4;
 const JUMP_SCALE_M = 20;
 const UNMATCHED_FIX_COST = 10;
 
@@ -65,35 +68,37 @@ const UNMATCHED_FIX_COST = 10;
  * heading, and the agreement between the distance driven and the progress made.
  */
 export function advanceRouteProgress(route: RouteIndex, previous: RouteProgress, fix: LocationFix): RouteProgress {
-  const movement = measureMovement(previous.position, fix);
+  const movement = measureMovement(previous.lastFix, fix);
   if (previous.hasFinished || !movement || (fix.accuracyM ?? 0) > MATCH_RADIUS_M) return previous;
 
-  const position = toLatLon(fix);
-  const matched = findProjections(route, position, MATCH_RADIUS_M).map((projection) =>
+  const matched = findProjections(route, toLatLon(fix), MATCH_RADIUS_M).map((projection) =>
     matchProjection(route, previous, projection, movement),
   );
   const hypotheses = pruneHypotheses([...matched, ...previous.hypotheses.map((item) => skipFix(item, movement))]);
-  if (hypotheses.length === 0) return { ...previous, position };
+  if (hypotheses.length === 0) return { ...previous, lastFix: fix };
 
-  const { routeProgressM, unmatchedFixCount } = hypotheses[0];
+  const { routeProgressM, unmatchedFixCount, unmatchedDistanceM } = hypotheses[0];
   return {
     routeProgressM,
-    isOffRoute: unmatchedFixCount >= OFF_ROUTE_FIX_COUNT,
+    isOffRoute: unmatchedFixCount >= OFF_ROUTE_FIX_COUNT || unmatchedDistanceM >= OFF_ROUTE_DISTANCE_M,
     hasDeparted: routeProgressM > getEndZoneM(route) && (previous.hasDeparted || routeProgressM <= route.lengthM / 2),
     canFinish: previous.canFinish || routeProgressM < route.lengthM - getEndZoneM(route),
     hasFinished: previous.canFinish && routeProgressM >= route.lengthM - FINISH_RADIUS_M,
-    position,
+    lastFix: fix,
     hypotheses,
   };
 }
 
 /** Returns null if the car has not moved. */
-function measureMovement(previousPosition: LatLon | null, fix: LocationFix): Movement | null {
+function measureMovement(previousFix: LocationFix | null, fix: LocationFix): Movement | null {
   const isMoving = (fix.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
   const measuredHeadingDeg = isMoving ? fix.headingDeg : null;
-  if (!previousPosition) return { distanceM: 0, headingDeg: measuredHeadingDeg };
+  if (!previousFix) return { distanceM: 0, headingDeg: measuredHeadingDeg };
 
-  const distanceM = calculateDistanceM(previousPosition, toLatLon(fix));
+  const previousPosition = toLatLon(previousFix);
+  // The limit keeps an outlier from justifying a jump along the route.
+  const maxDistanceM = MAX_SPEED_MPS * Math.max(1, (fix.timestampMs - previousFix.timestampMs) / 1000);
+  const distanceM = Math.min(maxDistanceM, calculateDistanceM(previousPosition, toLatLon(fix)));
   if (!isMoving && distanceM < MIN_STATIONARY_STEP_M) return null;
   return { distanceM, headingDeg: measuredHeadingDeg ?? calculateBearingDeg(previousPosition, toLatLon(fix)) };
 }

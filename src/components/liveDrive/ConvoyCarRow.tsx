@@ -17,10 +17,13 @@ interface ConvoyCarRowProps {
   onOpenOptions: () => void;
 }
 
+const MIN_MEASURABLE_GAP_M = 30;
+
 function describeDistance(car: ConvoyCar, carAhead: ConvoyCar | undefined, unit: DistanceUnit): string | null {
   const gapM = measureGapM(carAhead, car);
   if (carAhead && gapM !== null) {
-    return `${formatDistance(gapM / 1000, unit)} behind ${carAhead.isViewer ? 'you' : getFirstName(carAhead.participant.user.displayName)}`;
+    const gap = gapM < MIN_MEASURABLE_GAP_M ? 'Just' : formatDistance(gapM / 1000, unit);
+    return `${gap} behind ${carAhead.isViewer ? 'you' : getFirstName(carAhead.participant.user.displayName)}`;
   }
   if (car.routeProgressM !== null) return 'In front';
   return car.directDistanceM === null || car.isViewer

@@ -2,8 +2,13 @@ import type { CoverageGap, DriverAlert, DriverAlertInput, LiveDrive, LivePositio
 import type { DrivePlan } from './drivePlan';
 import { createSharingState, type SharingState } from './sharing';
 
-/** A car's last known position. timeMs is the time of its fix, converted to this phone's clock. */
-export type CarPosition = Pick<LivePosition, 'lat' | 'lon' | 'speedKmh' | 'headingDeg' | 'route'> & { timeMs: number };
+/** A car's last known position. */
+export interface CarPosition extends Pick<LivePosition, 'lat' | 'lon' | 'speedKmh' | 'headingDeg' | 'route'> {
+  /** The time of the fix, converted to this phone's clock. */
+  timeMs: number;
+  /** The same time by the server's clock. The user's own position has none. */
+  serverTimeMs?: number;
+}
 
 /** Everything that a phone knows about the live drive it is in. It is plain JSON, which is stored across restarts. */
 export interface Participation {

@@ -1,13 +1,13 @@
 import { KMH_PER_MPS } from '@/utils/units';
+import type { CoverageGap, RoutePosition } from '../apiTypes';
+import { COVERAGE_EDGE_TOLERANCE_M, listGapsAt } from './coverageGaps';
 import { matchRouteVersion, type DrivePlan } from './drivePlan';
 import type { CarPosition, Participation } from './participation';
 
-/** A car that has missed this many milliseconds of positions is somewhere beyond its last one. */
+/** A car whose position is older than this has missed a report, and is somewhere beyond it. */
 export const MAX_CURRENT_POSITION_AGE_MS = 5000;
 // GPS noise must not swap two cars that drive or park close together.
 const OVERTAKE_MARGIN_M = 20;
-// Cars lose signal at slightly different points of the same stretch.
-const SILENT_OVERTAKE_MARGIN_M = 300;
 
 /** Positions are up to 3 s apart in age, so each is advanced to nowMs. Returns null for a car that is not on plan's route. */
 export function estimateProgressM(
@@ -21,19 +21,27 @@ export function estimateProgressM(
   return route.routeProgressM + (route.isOffRoute ? 0 : (position.speedKmh / KMH_PER_MPS) * (ageMs / 1000));
 }
 
+/** A silent car keeps its rank until the others are past the point where it should have been heard again. */
+function estimateReappearanceM(coverageGaps: CoverageGap[], route: RoutePosition): number {
+  const gapEndsM = listGapsAt(coverageGaps, route).map(({ endProgressM }) => endProgressM);
+  return (gapEndsM.length > 0 ? Math.min(...gapEndsM) : route.routeProgressM) + COVERAGE_EDGE_TOLERANCE_M;
+}
+
 /** Returns the cars on the route, front first. A car moves up only when it is clearly past the one before it. */
-export function updateRoadOrder({ plan, positions, roadOrder }: Participation, nowMs: number): string[] {
+export function updateRoadOrder({ plan, positions, roadOrder, coverageGaps }: Participation, nowMs: number): string[] {
   const cars: { userId: string; overtakeProgressM: number }[] = [];
   for (const userId of new Set([...roadOrder, ...Object.keys(positions)])) {
     const position = positions[userId];
     const progressM = estimateProgressM(plan, position, nowMs);
-    if (!position || progressM === null) continue;
+    if (!position?.route || progressM === null) continue;
     let index = cars.length;
     while (index > 0 && progressM > cars[index - 1].overtakeProgressM) index--;
     const isCurrent = nowMs - position.timeMs <= MAX_CURRENT_POSITION_AGE_MS;
     cars.splice(index, 0, {
       userId,
-      overtakeProgressM: progressM + (isCurrent ? OVERTAKE_MARGIN_M : SILENT_OVERTAKE_MARGIN_M),
+      overtakeProgressM: isCurrent
+        ? progressM + OVERTAKE_MARGIN_M
+        : estimateReappearanceM(coverageGaps, position.route),
     });
   }
   return cars.map(({ userId }) => userId);

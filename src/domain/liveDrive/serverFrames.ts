@@ -1,5 +1,6 @@
 import type { CoverageGap, Participant, PositionFrame, ServerFrame, SnapshotFrame } from '../apiTypes';
-import type { Participation } from './participation';
+import { applySharingState } from './ownPosition';
+import { findParticipant, type Participation } from './participation';
 import { updateRoadOrder } from './roadOrder';
 
 const MAX_COVERAGE_GAP_COUNT = 500;
@@ -12,8 +13,11 @@ export function applyServerFrame(previous: Participation, frame: ServerFrame, no
     case 'waiting':
       return { ...state, connectedAtMs, admission: 'waiting' };
     case 'snapshot': {
-      const joined: Participation = { ...state, connectedAtMs, admission: 'admitted', alerts: frame.alerts };
-      return applyPositions(applyParticipants(joined, frame.participants), frame, nowMs);
+      const joined = applyParticipants(
+        { ...state, connectedAtMs, admission: 'admitted', alerts: frame.alerts },
+        frame.participants,
+      );
+      return applyPositions(previous.admission === 'requested' ? restoreFinish(joined, nowMs) : joined, frame, nowMs);
     }
     case 'update':
       return applyParticipants(
@@ -27,6 +31,12 @@ export function applyServerFrame(previous: Participation, frame: ServerFrame, no
     default:
       return state;
   }
+}
+
+/** A driver who finished, left and joins again to watch does not start sharing again. */
+function restoreFinish(state: Participation, nowMs: number): Participation {
+  if (findParticipant(state, state.userId)?.status !== 'finished') return state;
+  return applySharingState(state, { ...state.sharing, status: 'finished' }, nowMs);
 }
 
 /** A restarted server has no positions, so the last known one of a car that is still sharing is kept. */
@@ -43,8 +53,9 @@ function applyPositions(state: Participation, frame: SnapshotFrame | PositionFra
   const clockOffsetMs = nowMs - Date.parse(frame.serverTime);
   const positions = { ...state.positions };
   for (const { userId, ts, lat, lon, speedKmh, headingDeg, route } of frame.positions) {
-    if (userId === state.userId) continue;
-    positions[userId] = { lat, lon, speedKmh, headingDeg, route, timeMs: Date.parse(ts) + clockOffsetMs };
+    const serverTimeMs = Date.parse(ts);
+    if (userId === state.userId || serverTimeMs < (positions[userId]?.serverTimeMs ?? 0)) continue;
+    positions[userId] = { lat, lon, speedKmh, headingDeg, route, serverTimeMs, timeMs: serverTimeMs + clockOffsetMs };
   }
   const coverageGaps = frame.coverageGaps?.length
     ? mergeByKey(state.coverageGaps, frame.coverageGaps, getGapKey).slice(-MAX_COVERAGE_GAP_COUNT)

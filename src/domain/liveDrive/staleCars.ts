@@ -1,4 +1,5 @@
 import { STALE_POSITION_AGE_MS, type ConvoyCar } from './convoy';
+import { COVERAGE_EDGE_TOLERANCE_M, listGapsAt } from './coverageGaps';
 import { matchRouteVersion } from './drivePlan';
 import type { Participation } from './participation';
 
@@ -9,7 +10,6 @@ export interface StaleCarDiagnosis {
   isOverdue: boolean;
 }
 
-const SAME_STRETCH_TOLERANCE_M = 300;
 const CROSSING_TIME_FACTOR = 1.5;
 const CROSSING_TIME_MARGIN_MS = 60_000;
 const UNEXPLAINED_TIMEOUT_MS = 3 * 60_000;
@@ -28,17 +28,11 @@ export function diagnoseStaleCar(
   if (!route || route.isOffRoute)
     return { positionAgeMs, precedentCount: 0, isOverdue: positionAgeMs > UNEXPLAINED_TIMEOUT_MS };
 
-  const crossings = coverageGaps.filter(
-    (gap) =>
-      gap.userId !== participant.user.id &&
-      gap.routeVersion === route.routeVersion &&
-      route.routeProgressM >= gap.startProgressM - SAME_STRETCH_TOLERANCE_M &&
-      route.routeProgressM < gap.endProgressM,
-  );
+  const crossings = listGapsAt(coverageGaps, route).filter(({ userId }) => userId !== participant.user.id);
   const carsInside = Object.values(positions).filter((other) => {
     const otherRoute = matchRouteVersion(plan, other?.route);
     if (!other || !otherRoute || other === position || nowMs - other.timeMs < STALE_POSITION_AGE_MS) return false;
-    return Math.abs(otherRoute.routeProgressM - route.routeProgressM) <= SAME_STRETCH_TOLERANCE_M;
+    return Math.abs(otherRoute.routeProgressM - route.routeProgressM) <= COVERAGE_EDGE_TOLERANCE_M;
   });
   const earlierInsideCount = carsInside.filter((other) => other && other.timeMs < position.timeMs).length;
   return {

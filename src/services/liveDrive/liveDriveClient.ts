@@ -148,7 +148,7 @@ export class LiveDriveClient {
     this.updateState(applySharingState(this.state, sharing, this.lastFixAtMs));
 
     const announcement = sharing.status !== previous.status && sharingAnnouncements[sharing.status];
-    if (announcement) this.options.speak?.(announcement);
+    if (announcement && this.state.admission !== 'waiting') this.options.speak?.(announcement);
     if (sharing.status !== previous.status || sharing.hasArrived !== previous.hasArrived) this.sendStatus();
   }
 

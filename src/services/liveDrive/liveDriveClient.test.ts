@@ -1,0 +1,285 @@
+import type { ClientFrame } from '@/domain/apiTypes';
+import { listActiveAlerts } from '@/domain/liveDrive/alerts';
+import { findNextStop, listConvoyCars } from '@/domain/liveDrive/convoy';
+import { offsetFix } from '@/testing/driveFixes';
+import { buildTestPlan, FakeLiveServer } from '@/testing/liveDrive/fakeLiveServer';
+import { buildGridRoute, buildRouteFix } from '@/testing/liveDrive/routeFixes';
+import type { SimulatedDriver } from '@/testing/liveDrive/simulatedDriver';
+
+const route = buildGridRoute([0, 0], [50_000, 0]);
+const plan = buildTestPlan(route);
+
+interface TestCar {
+  driver: SimulatedDriver;
+  progressM: number;
+  speedMps: number;
+  northM: number;
+}
+
+/** Alex leads, 1 km ahead of Tom. Both are sharing. */
+function startDrive(tomPlan = plan) {
+  const server = new FakeLiveServer(plan);
+  const alex: TestCar = {
+    driver: server.addDriver('Alex', { role: 'lead' }),
+    progressM: 2000,
+    speedMps: 15,
+    northM: 0,
+  };
+  const tom: TestCar = { driver: server.addDriver('Tom', {}, tomPlan), progressM: 1000, speedMps: 15, northM: 0 };
+  function advanceSeconds(secondCount: number) {
+    for (let second = 0; second < secondCount; second++) {
+      jest.advanceTimersByTime(1000);
+      for (const car of [alex, tom]) {
+        car.progressM += car.speedMps;
+        car.driver.client.handleFixes([offsetFix(buildRouteFix(route, car.progressM, car.speedMps), 0, car.northM)]);
+      }
+      server.flushFrames();
+    }
+  }
+  for (const { driver } of [alex, tom]) driver.client.startSharing();
+  advanceSeconds(30);
+  const listCars = () => listConvoyCars(alex.driver.client.getParticipation(), Date.now());
+  const observeTom = () => listCars().find(({ participant }) => participant.user.id === 'Tom')!;
+  return { server, alex, tom, advanceSeconds, listCars, observeTom };
+}
+
+function recordSentFrames({ driver }: TestCar): ClientFrame[] {
+  const frames: ClientFrame[] = [];
+  driver.onSend = (frame) => frames.push(frame);
+  return frames;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('positions', () => {
+  it('sends one position every 3 s', () => {
+    const { tom, advanceSeconds } = startDrive();
+    const frames = recordSentFrames(tom);
+
+    advanceSeconds(30);
+
+    expect(frames.map(({ type }) => type)).toEqual(Array(10).fill('position'));
+  });
+
+  it('marks a car as stale after 60 s without a position', () => {
+    const { tom, advanceSeconds, observeTom } = startDrive();
+    tom.driver.setSignal(false);
+
+    advanceSeconds(56);
+    expect(observeTom().state).toBe('moving');
+    advanceSeconds(4);
+    expect(observeTom().state).toBe('stale');
+  });
+
+  it('never marks a parked, connected car as stale', () => {
+    const { tom, advanceSeconds, observeTom } = startDrive();
+    tom.speedMps = 0;
+
+    advanceSeconds(300);
+
+    expect(observeTom().state).toBe('stopped');
+  });
+
+  it('does not show the others as lost to a viewer who is offline', () => {
+    const { alex, advanceSeconds, observeTom } = startDrive();
+    alex.driver.setSignal(false);
+
+    advanceSeconds(600);
+
+    expect(alex.driver.client.getParticipation().connectedAtMs).toBeNull();
+    expect(observeTom().state).toBe('moving');
+    expect(alex.driver.spokenTexts).toEqual([]);
+  });
+
+  it.each([5, -5])('shows the true age with a phone clock that is %d min off', (offsetMin) => {
+    const { server, advanceSeconds, observeTom } = startDrive();
+    jest.setSystemTime(Date.now() + offsetMin * 60_000);
+    server.clockOffsetMs = -offsetMin * 60_000;
+
+    advanceSeconds(6);
+
+    expect([0, 1000, 2000]).toContain(Date.now() - observeTom().position!.timeMs);
+  });
+
+  it('never replaces a position with an older one', () => {
+    const { server, observeTom } = startDrive();
+    const expected = observeTom().position;
+
+    server.recordPosition('Tom', { lat: 42, lon: 1, speedKmh: 50, ageMs: 10_000 });
+    server.flushFrames();
+
+    expect(observeTom().position).toEqual(expected);
+  });
+
+  it('does not share when a driver who has finished joins again', () => {
+    const server = new FakeLiveServer(plan);
+    const { client } = server.addDriver('Alex', { status: 'finished', hasArrived: true });
+
+    client.handleFixes([buildRouteFix(route, 0, 0)]);
+    server.flushFrames();
+
+    expect(server.receivedFrames).toMatchObject([{ type: 'join' }]);
+  });
+
+  it('gives a direct distance for a car on another version of the route', () => {
+    const { observeTom } = startDrive({ ...plan, routeVersion: 2 });
+
+    expect(observeTom()).toMatchObject({ routeProgressM: null, directDistanceM: expect.closeTo(1000, -2) });
+  });
+
+  it('counts the cars that have reached the next stop', () => {
+    const { alex, listCars } = startDrive();
+    const stop = {
+      id: 'stop',
+      kind: 'food',
+      name: 'Café',
+      routeProgressM: alex.progressM,
+      lat: 0,
+      lon: 0,
+      durationMin: 5,
+      arrivesAt: '',
+    } as const;
+
+    expect(findNextStop(listCars(), { ...plan, stops: [stop] })).toEqual({
+      name: 'Café',
+      distanceM: 0,
+      reachedCount: 1,
+    });
+  });
+});
+
+describe('bad coverage', () => {
+  it('finds a half-open socket within 12 s', () => {
+    const { tom, advanceSeconds } = startDrive();
+    tom.driver.setSignal(false);
+
+    advanceSeconds(12);
+
+    expect(tom.driver.client.getParticipation().connectedAtMs).toBeNull();
+  });
+
+  it('rejoins the same drive and sends only the newest position', () => {
+    const { tom, advanceSeconds } = startDrive();
+    tom.driver.setSignal(false);
+    advanceSeconds(120);
+    const frames = recordSentFrames(tom);
+    const emergenceProgressM = tom.progressM;
+
+    tom.driver.setSignal(true);
+    advanceSeconds(21);
+
+    expect(frames[0]).toEqual({ type: 'rejoin', liveDriveId: 'drive' });
+    expect(frames[1].position?.route?.routeProgressM).toBeGreaterThan(emergenceProgressM);
+  });
+
+  it('keeps the last position of a silent car over a server restart', () => {
+    const { server, alex, tom, advanceSeconds, observeTom } = startDrive();
+    tom.driver.setSignal(false);
+    const expected = observeTom().position;
+
+    server.restartServer();
+    advanceSeconds(5);
+
+    expect(alex.driver.client.getParticipation().connectedAtMs).not.toBeNull();
+    expect(observeTom().position).toEqual(expected);
+  });
+
+  it('delivers a finish that was made offline', () => {
+    const { tom, advanceSeconds, observeTom } = startDrive();
+    tom.driver.setSignal(false);
+    tom.progressM = route.lengthM - 300;
+    advanceSeconds(60);
+
+    tom.driver.setSignal(true);
+    advanceSeconds(21);
+
+    expect(observeTom().state).toBe('finished');
+  });
+
+  it('sends nothing more after a refusal', () => {
+    const { server, tom, advanceSeconds } = startDrive();
+    server.broadcastFrame({ type: 'error', code: 'live_drive_removed', message: '', isTerminal: true });
+    server.flushFrames();
+    const frames = recordSentFrames(tom);
+
+    advanceSeconds(60);
+
+    expect(tom.driver.terminationCode).toBe('live_drive_removed');
+    expect(frames).toEqual([]);
+  });
+});
+
+describe('alerts', () => {
+  it('marks an alert as unsent until the server has it, and speaks it once across reconnections', () => {
+    const { server, alex, tom, advanceSeconds } = startDrive();
+    tom.driver.setSignal(false);
+
+    tom.driver.client.raiseAlert('alert', 'help');
+    advanceSeconds(30);
+    expect(listActiveAlerts(tom.driver.client.getParticipation())).toMatchObject([{ isSent: false }]);
+    tom.driver.setSignal(true);
+    advanceSeconds(30);
+    server.restartServer();
+    advanceSeconds(30);
+
+    expect(listActiveAlerts(tom.driver.client.getParticipation())).toMatchObject([{ isSent: true }]);
+    expect(alex.driver.spokenTexts).toEqual(['Tom needs help.']);
+  });
+
+  it('delivers the clearing of an alert that was made offline', () => {
+    const { alex, tom, advanceSeconds } = startDrive();
+    tom.driver.client.raiseAlert('alert', 'wait');
+    advanceSeconds(1);
+    tom.driver.setSignal(false);
+
+    tom.driver.client.clearAlert('alert');
+    tom.driver.setSignal(true);
+    advanceSeconds(21);
+
+    expect(alex.driver.client.getParticipation().alerts).toEqual([]);
+  });
+
+  it('speaks a hazard only to the cars behind it', () => {
+    const { alex, tom, advanceSeconds } = startDrive();
+
+    alex.driver.client.raiseAlert('front', 'hazard');
+    tom.driver.client.raiseAlert('rear', 'hazard');
+    advanceSeconds(1);
+
+    expect([alex.driver.spokenTexts, tom.driver.spokenTexts]).toEqual([[], ['Alex reports a hazard.']]);
+  });
+
+  it('sends a hazard without a coordinate while the car is on the way', () => {
+    const server = new FakeLiveServer(plan);
+    const { client } = server.addDriver('Alex');
+    client.handleFixes([buildRouteFix(route, 5000, 15)]);
+
+    client.raiseAlert('alert', 'hazard');
+    server.flushFrames();
+
+    expect(server.receivedFrames.slice(1)).toEqual([{ type: 'alert', alert: { id: 'alert', type: 'hazard' } }]);
+  });
+});
+
+describe('the lead’s warnings', () => {
+  it('tells only the lead, once, that a car has left the route', () => {
+    const { alex, tom, advanceSeconds } = startDrive();
+
+    tom.northM = 400;
+    advanceSeconds(120);
+
+    expect([alex.driver.spokenTexts, tom.driver.spokenTexts]).toEqual([['Tom has left the route.'], []]);
+  });
+
+  it('tells the lead once that the group has split, although the gap varies', () => {
+    const { alex, tom, advanceSeconds } = startDrive();
+
+    for (const speedMps of [5, 5, 20, 5]) {
+      tom.speedMps = speedMps;
+      advanceSeconds(60);
+    }
+
+    expect(alex.driver.spokenTexts).toEqual(['The group has split ahead of Tom.']);
+  });
+});
