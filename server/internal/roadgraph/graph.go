@@ -80,6 +80,15 @@ func (p ShapePoint) ToPoint() geo.Point {
 	return geo.Point{float64(p.LatE6) / coordinateScale, float64(p.LonE6) / coordinateScale}
 }
 
+// ToLine returns shape in degrees.
+func ToLine(shape []ShapePoint) geo.Line {
+	line := make(geo.Line, len(shape))
+	for index, point := range shape {
+		line[index] = point.ToPoint()
+	}
+	return line
+}
+
 // DirectedEdge is twice an edge's index, plus 1 for travel from its last point to its first.
 type DirectedEdge int32
 
@@ -137,11 +146,7 @@ func (d *Data) GetShape(edgeIndex int32) []ShapePoint {
 
 // GetLine returns the geometry of directed in the order of travel.
 func (d *Data) GetLine(directed DirectedEdge) geo.Line {
-	shape := d.GetShape(directed.EdgeIndex())
-	line := make(geo.Line, len(shape))
-	for index, point := range shape {
-		line[index] = point.ToPoint()
-	}
+	line := ToLine(d.GetShape(directed.EdgeIndex()))
 	if directed.IsReversed() {
 		slices.Reverse(line)
 	}

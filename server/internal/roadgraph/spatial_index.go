@@ -40,25 +40,26 @@ type EdgePosition struct {
 	// Edge is not reversed.
 	Edge    DirectedEdge
 	OffsetM float64
+	// DistanceM is the distance to the point that was searched for.
+	DistanceM float64
 }
 
 // FindNearestEdge returns the position nearest to point, within maxDistanceM, on an edge that isAccepted accepts.
 func (g *Graph) FindNearestEdge(point geo.Point, maxDistanceM float64, isAccepted func(DirectedEdge) bool) (EdgePosition, bool) {
-	var nearest EdgePosition
-	nearestDistanceM := maxDistanceM
+	nearest := EdgePosition{DistanceM: maxDistanceM}
 	isVisited := map[DirectedEdge]bool{}
 	for radiusM := float64(initialSearchRadiusM); ; radiusM *= 3 {
-		for edge := range g.edgeGrid.ListNear(point, min(radiusM, nearestDistanceM)+edgeSampleStepM/2) {
+		for edge := range g.edgeGrid.ListNear(point, min(radiusM, nearest.DistanceM)+edgeSampleStepM/2) {
 			if isVisited[edge] || !isAccepted(edge) {
 				continue
 			}
 			isVisited[edge] = true
-			if offsetM, distanceM := g.GetLine(edge).Measure().Project(point); distanceM < nearestDistanceM {
-				nearest, nearestDistanceM = EdgePosition{Edge: edge, OffsetM: offsetM}, distanceM
+			if offsetM, distanceM := g.GetLine(edge).Measure().Project(point); distanceM < nearest.DistanceM {
+				nearest = EdgePosition{Edge: edge, OffsetM: offsetM, DistanceM: distanceM}
 			}
 		}
-		if nearestDistanceM <= radiusM {
-			return nearest, nearestDistanceM < maxDistanceM
+		if nearest.DistanceM <= radiusM {
+			return nearest, nearest.DistanceM < maxDistanceM
 		}
 	}
 }

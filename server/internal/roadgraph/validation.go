@@ -9,6 +9,9 @@ import (
 	"camber/server/internal/geo"
 )
 
+// maxRoundingErrorM is how much storing one point can change the length of an edge.
+const maxRoundingErrorM = 1
+
 // validate checks every index and range that the users of a Graph rely on.
 func (d *Data) validate() error {
 	if len(d.Edges) == 0 || len(d.Arcs) < 2*len(d.Edges) || int(d.NodeCount) > 2*len(d.Edges) {
@@ -23,7 +26,7 @@ func (d *Data) validate() error {
 		validateEach("road", d.Roads, func(road Road) bool { return road.Class < ClassCount }),
 		validateEach("point", d.Points, func(point ShapePoint) bool { return isValidPoint(point.ToPoint()) }),
 		validateEach("place", d.Places, func(place Place) bool { return isValidPoint(place.Point) }),
-		validateEach("edge", d.Edges, d.isValidEdge),
+		validateEach("edge", d.Edges, func(edge Edge) bool { return d.isValidEdge(edge) && d.hasValidLength(edge) }),
 		validateEach("turn", d.Turns, func(turn Turn) bool {
 			return isIndex(turn.FromArc, len(d.Arcs)) && isIndex(turn.ToArc, len(d.Arcs))
 		}),
@@ -41,8 +44,14 @@ func (d *Data) isValidEdge(edge Edge) bool {
 	return isIndex(edge.Nodes[0], int(d.NodeCount)) && isIndex(edge.Nodes[1], int(d.NodeCount)) &&
 		isIndex(edge.RoadIndex, len(d.Roads)) &&
 		edge.FirstPointIndex >= 0 && edge.PointCount >= 2 && int(edge.FirstPointIndex)+int(edge.PointCount) <= len(d.Points) &&
-		isMagnitude(edge.LengthM) && isMagnitude(edge.HeadingChangeDeg) && isMagnitude(edge.DurationSeconds) &&
+		isMagnitude(edge.HeadingChangeDeg) && isMagnitude(edge.DurationSeconds) &&
 		edge.ScenicScore >= 0 && edge.ScenicScore <= 100
+}
+
+// hasValidLength also bounds the work of indexing an edge, which is in proportion to the length of its geometry.
+func (d *Data) hasValidLength(edge Edge) bool {
+	shapeLengthM := ToLine(d.Points[edge.FirstPointIndex:][:edge.PointCount]).LengthM()
+	return math.Abs(shapeLengthM-float64(edge.LengthM)) <= maxRoundingErrorM*float64(edge.PointCount)
 }
 
 func isIndex(index int32, length int) bool { return index >= 0 && int(index) < length }

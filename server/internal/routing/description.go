@@ -26,9 +26,9 @@ type step struct {
 type itinerary struct {
 	*network
 	line geo.MeasuredLine
-	// elevationsM holds a value for each point of line.
-	elevationsM []int16
-	steps       []step
+	// shape holds the points of line with their elevations.
+	shape []roadgraph.ShapePoint
+	steps []step
 }
 
 // describeRoutes returns the routes of candidates, ranked by curviness and scenery, with distinct names if possible.
@@ -70,11 +70,7 @@ func (s *search) buildItinerary(arcs []int32) itinerary {
 			steps = append(steps, step{edge: edge, firstPointIndex: firstIndex, lastPointIndex: len(shape) - 1})
 		}
 	}
-	line, elevationsM := make(geo.Line, len(shape)), make([]int16, len(shape))
-	for index, point := range shape {
-		line[index], elevationsM[index] = point.ToPoint(), point.ElevationM
-	}
-	return itinerary{network: s.network, line: line.Measure(), elevationsM: elevationsM, steps: steps}
+	return itinerary{network: s.network, line: roadgraph.ToLine(shape).Measure(), shape: shape, steps: steps}
 }
 
 // trimShape returns the part of shape, whose geometry is line, from fromM to toM.
@@ -83,7 +79,7 @@ func trimShape(shape []roadgraph.ShapePoint, line geo.MeasuredLine, fromM, toM f
 	trimmed := make([]roadgraph.ShapePoint, len(part.Points))
 	for index, point := range part.Points {
 		trimmed[index] = roadgraph.NewShapePoint(point)
-		trimmed[index].ElevationM = shape[line.FindIndex(float64(fromM)+part.DistancesM[index])].ElevationM
+		trimmed[index].ElevationM = int16(math.Round(interpolateElevationM(shape, line, float64(fromM)+part.DistancesM[index])))
 	}
 	return slices.Compact(trimmed)
 }
@@ -101,11 +97,8 @@ func (i *itinerary) describeRoute() Route {
 		if road.Class == roadgraph.ClassMotorway {
 			route.MotorwayKm += lengthM / 1000
 		}
-		isListed := func(closure SeasonalClosure) bool {
-			return closure.RoadName == road.Name && closure.Period == road.ClosedPeriod
-		}
-		if road.IsSeasonal && !slices.ContainsFunc(route.SeasonalClosures, isListed) {
-			closure := SeasonalClosure{RouteProgressM: i.getStartM(step), RoadName: road.Name, Period: road.ClosedPeriod}
+		closure := SeasonalClosure{RoadName: road.Name, Period: road.ClosedPeriod}
+		if road.IsSeasonal && !slices.Contains(route.SeasonalClosures, closure) {
 			route.SeasonalClosures = append(route.SeasonalClosures, closure)
 		}
 	}

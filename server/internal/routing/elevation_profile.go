@@ -4,6 +4,7 @@ import (
 	"math"
 	"slices"
 
+	"camber/server/internal/geo"
 	"camber/server/internal/roadgraph"
 )
 
@@ -15,10 +16,14 @@ const (
 )
 
 func (i *itinerary) buildElevationProfile() *ElevationProfile {
-	if slices.Contains(i.elevationsM, roadgraph.NoElevation) {
+	if slices.ContainsFunc(i.shape, lacksElevation) {
 		return nil
 	}
-	smoothedM := calculateMovingAverages(i.sampleElevationsM())
+	var elevationsM []float64
+	for progressM := range i.line.Sample(elevationStepM) {
+		elevationsM = append(elevationsM, interpolateElevationM(i.shape, i.line, progressM))
+	}
+	smoothedM := calculateMovingAverages(elevationsM)
 	profile := &ElevationProfile{Samples: make([]ElevationSample, min(len(smoothedM), maxProfileSampleCount))}
 	for index := 1; index < len(smoothedM); index++ {
 		profile.GainM += max(0, smoothedM[index]-smoothedM[index-1])
@@ -34,15 +39,19 @@ func (i *itinerary) buildElevationProfile() *ElevationProfile {
 	return profile
 }
 
-func (i *itinerary) sampleElevationsM() []float64 {
-	var elevationsM []float64
-	for progressM := range i.line.Sample(elevationStepM) {
-		index := max(i.line.FindIndex(progressM), 1)
-		beforeM, afterM := i.line.DistancesM[index-1], i.line.DistancesM[index]
-		fraction := (progressM - beforeM) / max(afterM-beforeM, 1)
-		elevationsM = append(elevationsM, float64(i.elevationsM[index-1])*(1-fraction)+float64(i.elevationsM[index])*fraction)
+func lacksElevation(point roadgraph.ShapePoint) bool {
+	return point.ElevationM == roadgraph.NoElevation
+}
+
+// interpolateElevationM returns the elevation at progressM along shape, whose geometry is line, or NoElevation.
+func interpolateElevationM(shape []roadgraph.ShapePoint, line geo.MeasuredLine, progressM float64) float64 {
+	index := max(line.FindIndex(progressM), 1)
+	before, after := shape[index-1], shape[index]
+	if lacksElevation(before) || lacksElevation(after) {
+		return roadgraph.NoElevation
 	}
-	return elevationsM
+	fraction := (progressM - line.DistancesM[index-1]) / max(line.DistancesM[index]-line.DistancesM[index-1], 1)
+	return float64(before.ElevationM)*(1-fraction) + float64(after.ElevationM)*fraction
 }
 
 // calculateMovingAverages narrows its window towards the ends, which therefore keep their values.

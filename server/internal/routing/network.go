@@ -6,8 +6,12 @@ import (
 	"camber/server/internal/roadgraph"
 )
 
-// A component with less road than minComponentLengthM is a clipped fragment, a turning loop or a village's lanes.
-const minComponentLengthM = 10000
+const (
+	// A component with less road than minComponentLengthM is a clipped fragment, a turning loop or a village's lanes.
+	minComponentLengthM = 10000
+	// minThroughArcLengthM counts each direction of a road, and admits a lone ring as short as the shortest loop.
+	minThroughArcLengthM = 17000
+)
 
 // throughZone is the zone of through roads, which every search may use.
 const throughZone = noIndex
@@ -76,16 +80,19 @@ func (n *network) findThroughEdges() []bool {
 			}
 		}
 	})
+	isInCycle := make([]bool, len(n.Arcs))
+	for _, turn := range n.Turns {
+		isInCycle[turn.FromArc] = isInCycle[turn.FromArc] || components[turn.FromArc] == components[turn.ToArc]
+	}
 	lengthsM := make([]float32, len(n.Arcs))
 	for arc, directed := range n.Arcs {
-		// Leaving out the representative gives an arc that is on no cycle a length of 0.
-		if components[arc] != int32(arc) {
+		if isInCycle[arc] {
 			lengthsM[components[arc]] += n.Edges[directed.EdgeIndex()].LengthM
 		}
 	}
 	isThrough := make([]bool, len(n.Edges))
 	for arc, directed := range n.Arcs {
-		if lengthsM[components[arc]] >= 2*minComponentLengthM {
+		if lengthsM[components[arc]] >= minThroughArcLengthM {
 			isThrough[directed.EdgeIndex()] = true
 		}
 	}

@@ -1,9 +1,6 @@
 package routing
 
-import (
-	"context"
-	"slices"
-)
+import "context"
 
 const (
 	minRouteLengthM = 50
@@ -40,7 +37,7 @@ func (s *search) findDetours(maxDetourShare float32) []candidate {
 		if maxDetourShare == 0 || len(candidates) > 1 {
 			break
 		}
-		if prefix, isFound := s.findPathThrough(s.viaPositions, limits.maxLengthM); isFound {
+		if prefix, isFound := s.findViaPath(limits.maxLengthM); isFound {
 			limits.viaLengthM = prefix.lengthM
 			candidates = append(candidates, s.findCompletions(prefix, limits)...)
 		}
@@ -50,7 +47,11 @@ func (s *search) findDetours(maxDetourShare float32) []candidate {
 
 func (s *search) findFastestRoute() (candidate, bool) {
 	s.preference = preferFastest
-	found, isFound := s.findPathThrough(append(slices.Clone(s.viaPositions), s.end), maxRouteLengthM)
+	prefix, isFound := s.findViaPath(maxRouteLengthM)
+	if !isFound {
+		return candidate{}, false
+	}
+	found, isFound := s.findLeg(prefix, s.end, maxRouteLengthM)
 	if !isFound || found.lengthM < minRouteLengthM {
 		return candidate{}, false
 	}

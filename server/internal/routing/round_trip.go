@@ -16,12 +16,15 @@ const (
 	loopTreeLengthShare      = 0.6
 
 	minAttemptCount = 8
-	maxAttemptCount = 24
-	// The first via arc lies between these shares of the length, and is the best of outboundSampleCount samples.
-	minOutboundShare    = 0.2
-	maxOutboundShare    = 0.45
+	maxAttemptCount = 32
+
+	// An outbound leg ends at the best of outboundSampleCount random arcs.
 	outboundSampleCount = 16
+	maxOutboundShare    = 0.45
+	legLengthSpread     = 0.35
 )
+
+var retryLegCounts = [minAttemptCount]int{1, 1, 1, 2, 2, 3, 4, 5}
 
 // GenerateRoundTrips returns one to three loops, best first.
 func (r *Router) GenerateRoundTrips(ctx context.Context, request RoundTripRequest) ([]Route, error) {
@@ -42,9 +45,9 @@ func (s *search) findLoops(targetM float32, random *rand.Rand) []candidate {
 	}
 	var loops []candidate
 	for _, s.preference = range []curvyPreference{preferCurviest, preferFastest} {
-		if prefix, isFound := s.findPathThrough(s.viaPositions, limits.maxLengthM); isFound {
+		if prefix, isFound := s.findViaPath(limits.maxLengthM); isFound {
 			limits.viaLengthM = prefix.lengthM
-			if loops = s.closeLoops(prefix, targetM-prefix.lengthM, limits, random); len(loops) > 0 {
+			if loops = s.closeLoops(prefix, targetM, limits, random); len(loops) > 0 {
 				break
 			}
 		}
@@ -55,24 +58,21 @@ func (s *search) findLoops(targetM float32, random *rand.Rand) []candidate {
 	return loops
 }
 
-func (s *search) closeLoops(prefix path, remainingM float32, limits constraints, random *rand.Rand) []candidate {
+func (s *search) closeLoops(prefix path, targetM float32, limits constraints, random *rand.Rand) []candidate {
 	var loops []candidate
 	if len(prefix.arcs) > 0 {
 		loops = s.findCompletions(prefix, limits)
 	}
-	s.penalizePath(prefix)
-	s.growTree(s.outboundTree, treeOptions{
-		roots: s.listDepartureRoots(prefix), transitions: &s.successors, maxLengthM: remainingM * maxOutboundShare,
-	})
-	viaArcs := slices.DeleteFunc(slices.Clone(s.outboundTree.reachedArcs), func(arc int32) bool { return !s.isViaArc(arc) })
-	for attempt := 1; attempt <= maxAttemptCount && len(viaArcs) > 0 && remainingM > 0 && !s.isCancelled(); attempt++ {
-		index := s.chooseOutboundIndex(viaArcs, remainingM, random)
-		viaArc := viaArcs[index]
-		viaArcs = slices.Delete(viaArcs, index, index+1)
-		outbound := path{
-			arcs:       s.outboundTree.extendPath(nil, prefix, viaArc),
-			endOffsetM: s.arcs[viaArc].lengthM,
-			lengthM:    prefix.lengthM + s.outboundTree.labels[viaArc].lengthM,
+	firstLeg := s.growOutboundTree(s.outboundTree, prefix, targetM)
+	for attempt := 1; attempt <= maxAttemptCount && len(firstLeg.viaArcs) > 0 && !s.isCancelled(); attempt++ {
+		// A region that is small for the length needs a loop with more corners.
+		legCount := 1
+		if attempt > minAttemptCount {
+			legCount = retryLegCounts[attempt%len(retryLegCounts)]
+		}
+		outbound := s.takeOutboundPath(firstLeg, legCount, random)
+		for legCount--; legCount > 0; legCount-- {
+			outbound = s.takeOutboundPath(s.growOutboundTree(s.forwardTree, outbound, targetM), legCount, random)
 		}
 		loops = append(loops, s.findCompletions(outbound, limits)...)
 		if attempt%minAttemptCount == 0 && len(loops) > 0 && len(s.selectCandidates(slices.Clone(loops))) == maxCandidateCount {
@@ -82,17 +82,43 @@ func (s *search) closeLoops(prefix path, remainingM float32, limits constraints,
 	return loops
 }
 
-// chooseOutboundIndex prefers an arc that is near a random share of remainingM away and is reached on good roads.
-func (s *search) chooseOutboundIndex(viaArcs []int32, remainingM float32, random *rand.Rand) int {
-	desiredM := remainingM * (minOutboundShare + (maxOutboundShare-minOutboundShare)*random.Float32())
+// outboundLeg holds the untried ways to lead prefix farther out.
+type outboundLeg struct {
+	prefix     path
+	remainingM float32
+	tree       *tree
+	viaArcs    []int32
+}
+
+func (s *search) growOutboundTree(t *tree, prefix path, targetM float32) *outboundLeg {
+	remainingM := targetM - prefix.lengthM
+	s.penalizePath(prefix)
+	s.growTree(t, treeOptions{roots: s.listDepartureRoots(prefix), transitions: &s.successors, maxLengthM: remainingM * maxOutboundShare})
+	viaArcs := slices.DeleteFunc(slices.Clone(t.reachedArcs), func(arc int32) bool { return !s.isViaArc(arc) })
+	return &outboundLeg{prefix: prefix, remainingM: remainingM, tree: t, viaArcs: viaArcs}
+}
+
+// takeOutboundPath removes a via arc from leg and returns the path to it. It prefers an arc that is reached on good
+// roads and leaves room for legCount-1 further legs and the completion.
+func (s *search) takeOutboundPath(leg *outboundLeg, legCount int, random *rand.Rand) path {
+	if len(leg.viaArcs) == 0 {
+		return leg.prefix
+	}
+	desiredM := leg.remainingM / float32(legCount+2) * (1 + legLengthSpread*(2*random.Float32()-1))
 	bestIndex, minPenalty := 0, math.Inf(1)
 	for range outboundSampleCount {
-		index := random.IntN(len(viaArcs))
-		outbound := s.outboundTree.labels[viaArcs[index]]
-		penalty := math.Abs(float64(outbound.lengthM/desiredM-1)) + float64(outbound.cost/outbound.lengthM/curvyCostPerM)
+		index := random.IntN(len(leg.viaArcs))
+		sample := leg.tree.labels[leg.viaArcs[index]]
+		penalty := math.Abs(float64(sample.lengthM/desiredM-1)) + float64(sample.cost/sample.lengthM/curvyCostPerM)
 		if penalty < minPenalty {
 			bestIndex, minPenalty = index, penalty
 		}
 	}
-	return bestIndex
+	viaArc := leg.viaArcs[bestIndex]
+	leg.viaArcs = slices.Delete(leg.viaArcs, bestIndex, bestIndex+1)
+	return path{
+		arcs:       leg.tree.extendPath(nil, leg.prefix, viaArc),
+		endOffsetM: s.arcs[viaArc].lengthM,
+		lengthM:    leg.prefix.lengthM + leg.tree.labels[viaArc].lengthM,
+	}
 }

@@ -60,7 +60,6 @@ type ElevationSample struct {
 
 // SeasonalClosure is a road of the route that is closed for part of the year.
 type SeasonalClosure struct {
-	RouteProgressM float64
 	// RoadName is empty for an unnamed road.
 	RoadName string
 	// Period is the closed period, such as "Nov-May" or "winter". It is empty if the road data gives none.

@@ -8,8 +8,6 @@ import (
 	"camber/server/internal/roadgraph"
 )
 
-const maxSnapDistanceM = 5000
-
 // Router generates routes on one graph. It is safe for concurrent use.
 type Router struct {
 	network *network

@@ -1,7 +1,13 @@
 package routing
 
 import (
+	"camber/server/internal/geo"
 	"camber/server/internal/roadgraph"
+)
+
+const (
+	maxSnapDistanceM = 5000
+	maxViaShiftM     = 1000
 )
 
 // search is the state of one request.
@@ -25,13 +31,10 @@ type path struct {
 	lengthM    float32
 }
 
-// newSearch snaps the ends to the nearest connected road, and the via points to roads that need no U-turn.
+// newSearch snaps points to the roads.
 func (n *network) newSearch(cancellation <-chan struct{}, points waypoints) (*search, error) {
-	isConnected := func(edge roadgraph.DirectedEdge) bool {
-		return n.isConnected[edge.EdgeIndex()] && !n.GetRoad(edge).IsTunnel && n.GetRoad(edge).Class != roadgraph.ClassMotorway
-	}
-	start, hasStart := n.FindNearestEdge(points.start, maxSnapDistanceM, isConnected)
-	end, hasEnd := n.FindNearestEdge(points.end, maxSnapDistanceM, isConnected)
+	start, hasStart := n.FindNearestEdge(points.start, maxSnapDistanceM, n.canStopOn)
+	end, hasEnd := n.FindNearestEdge(points.end, maxSnapDistanceM, n.canStopOn)
 	if !hasStart || !hasEnd {
 		return nil, ErrOutsideCoverage
 	}
@@ -40,15 +43,33 @@ func (n *network) newSearch(cancellation <-chan struct{}, points waypoints) (*se
 		startZone: n.arcs[start.Edge].zone, endZone: n.arcs[end.Edge].zone,
 	}
 	for _, point := range points.via {
-		position, isFound := n.FindNearestEdge(point, maxSnapDistanceM, func(edge roadgraph.DirectedEdge) bool {
-			return isConnected(edge) && s.isZonePermitted(n.arcs[edge].zone) && !n.GetRoad(edge).Class.IsLocal()
-		})
-		if !isFound {
-			return nil, ErrOutsideCoverage
+		position, err := s.snapViaPoint(point)
+		if err != nil {
+			return nil, err
 		}
 		s.viaPositions = append(s.viaPositions, position)
 	}
 	return s, nil
+}
+
+func (n *network) canStopOn(edge roadgraph.DirectedEdge) bool {
+	road := n.GetRoad(edge)
+	return n.isConnected[edge.EdgeIndex()] && !road.IsTunnel && road.Class != roadgraph.ClassMotorway
+}
+
+// snapViaPoint moves a point on a side street to the through road nearby, and refuses one far up a dead end.
+func (s *search) snapViaPoint(point geo.Point) (roadgraph.EdgePosition, error) {
+	nearest, isFound := s.FindNearestEdge(point, maxSnapDistanceM, s.canStopOn)
+	if !isFound {
+		return roadgraph.EdgePosition{}, ErrOutsideCoverage
+	}
+	position, isFound := s.FindNearestEdge(point, nearest.DistanceM+maxViaShiftM, func(edge roadgraph.DirectedEdge) bool {
+		return s.canStopOn(edge) && s.isZonePermitted(s.arcs[edge].zone) && !s.GetRoad(edge).Class.IsLocal()
+	})
+	if !isFound {
+		return roadgraph.EdgePosition{}, ErrNoRoute
+	}
+	return position, nil
 }
 
 func (s *search) isCancelled() bool {
@@ -109,44 +130,4 @@ func (s *search) penalizePath(driven path) {
 			}
 		}
 	}
-}
-
-// findPathThrough returns the cheapest path from the start through positions, in order.
-func (s *search) findPathThrough(positions []roadgraph.EdgePosition, maxLengthM float32) (path, bool) {
-	var found path
-	for _, position := range positions {
-		s.penalizePath(found)
-		s.growTree(s.forwardTree, treeOptions{
-			roots: s.listDepartureRoots(found), transitions: &s.successors, maxLengthM: maxLengthM - found.lengthM, goal: &position,
-		})
-		var isReached bool
-		if found, isReached = s.extendPathTo(found, position); !isReached || found.lengthM > maxLengthM {
-			return path{}, false
-		}
-	}
-	return found, true
-}
-
-// extendPathTo continues prefix to position along forwardTree.
-func (s *search) extendPathTo(prefix path, position roadgraph.EdgePosition) (path, bool) {
-	var extended path
-	minCost := float32(unlimited)
-	for _, arrival := range s.listArrivalRoots(position) {
-		weights, arcLabel := &s.arcs[arrival.arc], s.forwardTree.labels[arrival.arc]
-		aheadM := arcLabel.lengthM - (weights.lengthM - arrival.lengthM)
-		if s.forwardTree.hasArc(arrival.arc) && arcLabel.parentArc == noIndex && aheadM >= 0 {
-			arcs := s.forwardTree.extendPath(nil, prefix, arrival.arc)
-			return path{arcs: arcs, endOffsetM: arrival.lengthM, lengthM: prefix.lengthM + aheadM}, true
-		}
-		for _, previous := range s.predecessors.Get(arrival.arc) {
-			previousLabel := s.forwardTree.labels[previous.arc]
-			cost := previousLabel.cost + s.getArcCost(weights)*arrival.lengthM/max(weights.lengthM, 1)
-			if s.forwardTree.hasArc(previous.arc) && cost < minCost {
-				arcs := append(s.forwardTree.extendPath(nil, prefix, previous.arc), arrival.arc)
-				extended = path{arcs: arcs, endOffsetM: arrival.lengthM, lengthM: prefix.lengthM + previousLabel.lengthM + arrival.lengthM}
-				minCost = cost
-			}
-		}
-	}
-	return extended, minCost < unlimited
 }

@@ -1,0 +1,7 @@
+package roadgraph
+
+var (
+	EncodeFile    = encodeFile
+	DecodeFile    = decodeFile
+	PrependHeader = prependHeader
+)
