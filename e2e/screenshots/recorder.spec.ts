@@ -1,9 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { generateRoutes, saveRouteCandidate } from '@/services/api/routes';
 import { fetchRegion } from '../../dev/region';
+import type { AppPage } from '../support/appPage';
 import { captureScreen } from '../support/captureScreen';
 import { driveStraight, skipSeconds } from '../support/driveSession';
 import { createTestAccount, expect, test } from '../support/fixtures';
+
+/** Stops the clock, so that the car moves only in skipSeconds and the map can settle. */
+function freezeClock({ page }: AppPage) {
+  return page.evaluate(() => {
+    const nowMs = Date.now();
+    Date.now = () => nowMs;
+  });
+}
 
 test('recorder and summary', async ({ openApp }) => {
   const app = await openApp(await createTestAccount('Alex Morgan'));
@@ -13,6 +22,7 @@ test('recorder and summary', async ({ openApp }) => {
   await captureScreen(app, 'recorder/background-location');
   await app.pressDialogButton('Continue');
   await expect(app.getButton('Pause')).toBeVisible();
+  await freezeClock(app);
   await app.driveAlong((await fetchRegion(app.apiUrl)).sampleLoop, 48);
   await skipSeconds(app, 740);
   await captureScreen(app, 'recorder/recording');
@@ -39,6 +49,7 @@ test('navigation', async ({ openApp, apiServer }) => {
   const app = await openApp(account, `/routes/${route.id}`);
   await app.pressButton('Navigate');
   await expect(app.getButton('Pause')).toBeVisible();
+  await freezeClock(app);
   await app.driveAlong(route.line.geometry, 48);
   await skipSeconds(app, 200);
   await captureScreen(app, 'recorder/navigate');

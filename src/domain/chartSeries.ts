@@ -3,22 +3,23 @@ export interface ChartPoint {
   y: number;
 }
 
-/** Returns at most maxPointCount points: both ends, and the lowest and highest point of each bucket between them. */
-export function downsampleSeries(points: readonly ChartPoint[], maxPointCount: number): ChartPoint[] {
-  if (points.length <= maxPointCount) return [...points];
-  const lastIndex = points.length - 1;
-  const bucketSize = Math.ceil((lastIndex - 1) / Math.floor((maxPointCount - 2) / 2));
+/** Returns at most maxCount indexes in order: both ends, and the lowest and highest value of each bucket between. */
+export function selectPeakIndexes(values: readonly number[], maxCount: number): number[] {
+  if (values.length <= maxCount) return [...values.keys()];
+  const lastIndex = values.length - 1;
+  const bucketSize = Math.ceil((lastIndex - 1) / Math.floor((maxCount - 2) / 2));
   const indexes = new Set([0]);
   for (let startIndex = 1; startIndex < lastIndex; startIndex += bucketSize) {
-    let minIndex = startIndex;
-    let maxIndex = startIndex;
-    for (let index = startIndex; index < Math.min(startIndex + bucketSize, lastIndex); index++) {
-      if (points[index].y < points[minIndex].y) minIndex = index;
-      if (points[index].y > points[maxIndex].y) maxIndex = index;
-    }
-    indexes.add(Math.min(minIndex, maxIndex)).add(Math.max(minIndex, maxIndex));
+    const bucket = values.slice(startIndex, Math.min(startIndex + bucketSize, lastIndex));
+    const offsets = [bucket.indexOf(Math.min(...bucket)), bucket.indexOf(Math.max(...bucket))];
+    indexes.add(startIndex + Math.min(...offsets)).add(startIndex + Math.max(...offsets));
   }
-  return [...indexes.add(lastIndex)].map((index) => points[index]);
+  return [...indexes.add(lastIndex)];
+}
+
+export function downsampleSeries(points: readonly ChartPoint[], maxPointCount: number): ChartPoint[] {
+  const values = points.map(({ y }) => y);
+  return selectPeakIndexes(values, maxPointCount).map((index) => points[index]);
 }
 
 /** Returns the first point at or after x, or the last point. points must be ordered by x and not empty. */

@@ -25,11 +25,14 @@ const compassDirections = ['north', 'north-east', 'east', 'south-east', 'south',
 const relativeDirections = ['ahead', 'to your right', 'behind you', 'to your left'];
 const SPOKEN_DISTANCE_STEP = 50;
 
+/** "turn right". */
+export function describeCueAction(cue: Cue): string {
+  return !isBendCue(cue) && cue.exitNumber ? `at the roundabout, take exit ${cue.exitNumber}` : actionsByType[cue.type];
+}
+
 /** "turn right onto CG-2". */
 export function describeCue(cue: Cue): string {
-  if (isBendCue(cue)) return actionsByType[cue.type];
-  const action = cue.exitNumber ? `at the roundabout, take exit ${cue.exitNumber}` : actionsByType[cue.type];
-  return cue.roadName ? `${action} onto ${cue.roadName}` : action;
+  return !isBendCue(cue) && cue.roadName ? `${describeCueAction(cue)} onto ${cue.roadName}` : describeCueAction(cue);
 }
 
 function selectDirection(directions: readonly string[], angleDeg: number): string {

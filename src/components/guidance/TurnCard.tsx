@@ -6,7 +6,7 @@ import type { Instruction } from '@/domain/guidance/instruction';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { useGuidanceStore } from '@/store/guidance.store';
 import { fixedColors, floatingShadow, radii, spacing, useTheme } from '@/theme';
-import { describeCue, describeDirection } from '@/utils/guidanceText';
+import { describeCue, describeCueAction, describeDirection } from '@/utils/guidanceText';
 import { capitalizeText } from '@/utils/text';
 import { formatDistance, type DistanceUnit } from '@/utils/units';
 import { CueIcon } from './CueIcon';
@@ -70,7 +70,7 @@ export function TurnCard(): ReactNode {
         <Row gap="sm" style={styles.nextCue}>
           <CueIcon type={nextCue.type} size={18} />
           <Typography variant="rowTitle" color="white" numberOfLines={1} style={styles.nextCueText}>
-            Then {describeCue(nextCue)}
+            Then {describeCueAction(nextCue)}
           </Typography>
         </Row>
       )}

@@ -24,7 +24,7 @@ export function buildFinishedSession(
   id: string,
   { title, carId, routeId }: SessionTags,
   totals: TrackTotals,
-  samples: readonly Sample[],
+  previewSamples: readonly Sample[],
 ): DriveSession {
   const titleCharacters = Array.from(title?.trim() || buildDefaultTitle(totals.startedAtMs));
   return {
@@ -37,6 +37,6 @@ export function buildFinishedSession(
     endedAt: new Date(totals.endedAtMs).toISOString(),
     ...calculateTrackStats(totals),
     hasDuplicateDistance: false,
-    previewSegments: buildTrackLines(samples, totals.distanceM * PREVIEW_TOLERANCE_PER_DISTANCE),
+    previewSegments: buildTrackLines(previewSamples, totals.distanceM * PREVIEW_TOLERANCE_PER_DISTANCE),
   };
 }

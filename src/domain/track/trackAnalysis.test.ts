@@ -1,10 +1,16 @@
 import { buildStraightFixes } from '@/testing/driveFixes';
+import type { Sample } from '../apiTypes';
 import { buildGForceScatter, buildSpeedSections, measureTrack, selectRouteSamples } from './trackAnalysis';
 import { TrackFilter } from './trackFilter';
 
 function recordSegment(firstSecond: number, lastSecond: number) {
   const filter = new TrackFilter();
   return buildStraightFixes(firstSecond, lastSecond).flatMap((fix) => filter.addFix(fix));
+}
+
+function selectRouteEnds(samples: Sample[]) {
+  const routeSamples = selectRouteSamples(samples);
+  return [routeSamples[0], routeSamples.at(-1)];
 }
 
 it('draws no heatmap section across a pause', () => {
@@ -31,11 +37,11 @@ it('keeps the strongest sample of each cell in the G scatter', () => {
 it('joins the parts around a pause in one location into one route', () => {
   const samples = [...recordSegment(0, 100), ...recordSegment(102, 300)];
 
-  expect(selectRouteSamples(samples)).toEqual([samples[0], samples.at(-1)]);
+  expect(selectRouteEnds(samples)).toEqual([samples[0], samples.at(-1)]);
 });
 
 it('takes the longest part as the route if the car moved during a pause', () => {
   const longerPart = recordSegment(200, 500);
 
-  expect(selectRouteSamples([...recordSegment(0, 100), ...longerPart])).toEqual([longerPart[0], longerPart.at(-1)]);
+  expect(selectRouteEnds([...recordSegment(0, 100), ...longerPart])).toEqual([longerPart[0], longerPart.at(-1)]);
 });

@@ -1,11 +1,15 @@
 import type { Sample } from '../apiTypes';
-import type { ChartPoint } from '../chartSeries';
+import { selectPeakIndexes, type ChartPoint } from '../chartSeries';
 import { calculateDistanceM, toLatLon, type LatLon } from '../geometry';
-import { simplifySamples, splitSegments } from './trackLines';
+import { selectEvenly, simplifySamples, splitSegments } from './trackLines';
 import { accumulateSample, initialTrackTotals } from './trackTotals';
 
 export const MAP_LINE_TOLERANCE_M = 3;
 const HEATMAP_SECTION_COUNT = 120;
+const POINTS_PER_HEATMAP_SECTION = 16;
+// Several for each pixel that a finger can scrub to.
+const MAX_SERIES_POINT_COUNT = 1000;
+const MAX_SCATTER_COLUMN_COUNT = 1000;
 // A pause over a longer distance skipped roads that a route would have to follow.
 const MAX_ROUTE_GAP_M = 300;
 
@@ -31,19 +35,20 @@ export function measureTrack(samples: readonly Sample[]): TrackPoint[] {
   });
 }
 
-/** Returns a chart point for each sample that has the field metric. */
+/** Returns chart points of the samples that have the field metric, downsampled with their peaks kept. */
 export function buildTrackSeries(
   track: readonly TrackPoint[],
   metric: 'speedKmh' | 'altM' | 'gLat' | 'gLon',
   getX: (point: TrackPoint) => number,
   convertY: (value: number) => number,
 ): (ChartPoint & { sample: Sample })[] {
-  const series = [];
-  for (const point of track) {
-    const value = point.sample[metric];
-    if (value !== undefined) series.push({ x: getX(point), y: convertY(value), sample: point.sample });
-  }
-  return series;
+  const points = track.filter(({ sample }) => sample[metric] !== undefined);
+  const values = points.map(({ sample }) => sample[metric] ?? 0);
+  return selectPeakIndexes(values, MAX_SERIES_POINT_COUNT).map((index) => ({
+    x: getX(points[index]),
+    y: convertY(values[index]),
+    sample: points[index].sample,
+  }));
 }
 
 /** Divides a track into sections of about equal length, each with its mean speed over distance. */
@@ -59,8 +64,8 @@ export function buildSpeedSections(track: readonly TrackPoint[]): SpeedSection[]
     const lengthKm = distanceKm - track[startIndex].distanceKm;
     const isSegmentEnd = index === track.length - 1 || track[index + 1].sample.isSegmentStart;
     if (lengthKm === 0 || (lengthKm < targetLengthKm && !isSegmentEnd)) continue;
-    const samples = track.slice(startIndex, index + 1).map((point) => point.sample);
-    const points = simplifySamples(samples, MAP_LINE_TOLERANCE_M).map(toLatLon);
+    const sectionTrack = selectEvenly(track.slice(startIndex, index + 1), POINTS_PER_HEATMAP_SECTION);
+    const points = sectionTrack.map((point) => toLatLon(point.sample));
     sections.push({ points, speedKmh: weightedSpeedSum / lengthKm });
     startIndex = index;
     weightedSpeedSum = 0;
@@ -71,6 +76,12 @@ export function buildSpeedSections(track: readonly TrackPoint[]): SpeedSection[]
 export function findGForcePeaks(samples: readonly Sample[]): GForcePeaks {
   const peaks = { corneringG: 0, brakingG: 0, acceleratingG: 0, combinedG: 0 };
   for (const { gLat = 0, gLon = 0 } of samples) {
+    // Most samples are inside every peak, and this test is cheaper than the four updates.
+    const isInside =
+      gLon <= peaks.acceleratingG &&
+      -gLon <= peaks.brakingG &&
+      gLat * gLat + gLon * gLon <= peaks.corneringG * peaks.corneringG;
+    if (isInside) continue;
     peaks.corneringG = Math.max(peaks.corneringG, Math.abs(gLat));
     peaks.brakingG = Math.max(peaks.brakingG, -gLon);
     peaks.acceleratingG = Math.max(peaks.acceleratingG, gLon);
@@ -81,11 +92,11 @@ export function findGForcePeaks(samples: readonly Sample[]): GForcePeaks {
 
 /** Returns lateral against longitudinal G: the strongest sample of each occupied cell of a grid, so peaks remain. */
 export function buildGForceScatter(samples: readonly Sample[], cellSizeG: number): ChartPoint[] {
-  const pointsByCell = new Map<string, ChartPoint>();
+  const pointsByCell = new Map<number, ChartPoint>();
   for (const { gLat: x = 0, gLon: y = 0 } of samples) {
-    const cellKey = `${Math.round(x / cellSizeG)},${Math.round(y / cellSizeG)}`;
+    const cellKey = Math.round(y / cellSizeG) * MAX_SCATTER_COLUMN_COUNT + Math.round(x / cellSizeG);
     const current = pointsByCell.get(cellKey);
-    if (!current || x * x + y * y > current.x ** 2 + current.y ** 2) pointsByCell.set(cellKey, { x, y });
+    if (!current || x * x + y * y > current.x * current.x + current.y * current.y) pointsByCell.set(cellKey, { x, y });
   }
   return [...pointsByCell.values()];
 }

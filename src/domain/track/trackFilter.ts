@@ -7,6 +7,8 @@ import { MAX_IMPLIED_SPEED_MPS } from './trackTotals';
 const MAX_ACCURACY_M = 30;
 // iOS ignores the requested interval. The margin below one second allows for timestamp jitter.
 export const MIN_SAMPLE_INTERVAL_MS = 900;
+// Android can deliver fixes again after a restart. A fix that is older than this means that the clock was set back.
+const MAX_REDELIVERY_AGE_MS = 60_000;
 // The longest road tunnels take less than this.
 const MAX_SIGNAL_GAP_MS = 30 * 60_000;
 // The outlier filter needs three fixes for a reference.
@@ -22,7 +24,7 @@ export class TrackFilter {
   /** Returns up to three samples, in constant time. */
   addFix(fix: MotionFix): Sample[] {
     const intervalMs = fix.timestampMs - this.lastTimestampMs;
-    const isTooFrequent = intervalMs >= 0 && intervalMs < MIN_SAMPLE_INTERVAL_MS;
+    const isTooFrequent = intervalMs > -MAX_REDELIVERY_AGE_MS && intervalMs < MIN_SAMPLE_INTERVAL_MS;
     if (isTooFrequent || (fix.accuracyM ?? 0) > MAX_ACCURACY_M) return [];
     this.lastTimestampMs = fix.timestampMs;
     if (intervalMs < 0 || intervalMs > MAX_SIGNAL_GAP_MS) {

@@ -83,7 +83,7 @@ function calculateStepDistanceM(from: Sample, to: Sample, stepMs: number): numbe
   const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
   const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
   const cosineProduct = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-  const distanceM = 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(latSine ** 2 + cosineProduct * lonSine ** 2));
+  const distanceM = 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(latSine * latSine + cosineProduct * lonSine * lonSine));
   return distanceM <= (MAX_IMPLIED_SPEED_MPS * stepMs) / 1000 ? distanceM : 0;
 }
 

@@ -98,9 +98,10 @@ export class GuidanceService implements UserScopedService {
   }
 
   private speakPrompt(prompt: Prompt, lastPrompt: Prompt | null): void {
-    const speech = buildSpeech(prompt, lastPrompt);
-    if (speech !== '' && !usePreferencesStore.getState().isGuidanceMuted)
-      this.core.device.speech.speakImmediately(speech);
+    const text = buildSpeech(prompt, lastPrompt);
+    if (text === '' || usePreferencesStore.getState().isGuidanceMuted) return;
+    if (prompt.isUrgent) this.core.device.speech.speakImmediately(text);
+    else this.core.device.speech.speak(text);
   }
 }
 

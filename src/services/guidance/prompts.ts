@@ -10,6 +10,8 @@ export interface Prompt {
   sequenceNumber: number;
   /** Null for a stage at which nothing is spoken. */
   text: string | null;
+  /** Only a junction that is about to be missed may interrupt other speech, such as a live drive's signal. */
+  isUrgent?: boolean;
 }
 
 const promptStages = ['distant', 'approaching', 'imminent'] as const;
@@ -28,7 +30,8 @@ export function buildPrompt(instruction: Instruction, speedMps: number, unit: Di
   if (kind === 'cue') {
     const stage = selectStage(instruction.distanceM, speedMps);
     const sequenceNumber = instruction.cueIndex * promptStages.length + promptStages.indexOf(stage);
-    return { kind, sequenceNumber, text: buildCueText(instruction, stage, unit) };
+    const isUrgent = stage === 'imminent' && !isBendCue(instruction.cue);
+    return { kind, sequenceNumber, text: buildCueText(instruction, stage, unit), isUrgent };
   }
   const target = `${formatSpokenDistance(instruction.distanceM, unit)} ${describeDirection(instruction)}`;
   const text = kind === 'approach' ? `The route starts ${target}.` : `You’re off the route. Rejoin it ${target}.`;

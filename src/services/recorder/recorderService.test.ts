@@ -51,6 +51,15 @@ it('discards a recording in which the car never moved', async () => {
   expect(getSessions()).toEqual([]);
 });
 
+it('creates no session if location updates cannot start', async () => {
+  const { recorder, device } = await startOfflineServices();
+  jest.spyOn(device.location, 'startUpdates').mockRejectedValue(new Error('location services are off'));
+
+  await expect(recorder.startRecording()).rejects.toThrow('location services are off');
+
+  expect(getRecording()).toBeNull();
+});
+
 it('keeps the session in progress when it is started again with tags', async () => {
   const { recorder } = await startDrive();
 
@@ -78,7 +87,7 @@ it('has every sample after a process kill, and bridges a short interruption', as
   const { locationStream } = await startServices(device);
   expect(getRecording()).toMatchObject({ isInterrupted: true, isPaused: false, durationMs: 100_000 });
 
-  await locationStream.dispatchFixes(buildStraightFixes(150, 250));
+  await locationStream.dispatchFixes([...buildStraightFixes(90, 100), ...buildStraightFixes(150, 250)]);
   expect(getRecording()?.distanceKm).toBeCloseTo(5, 1);
 });
 

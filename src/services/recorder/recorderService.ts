@@ -51,12 +51,18 @@ export class RecorderService implements UserScopedService {
 
   /** Starts a session, or resumes the one in progress and applies tags to it. */
   async startRecording(tags: SessionTags = {}): Promise<void> {
+    const isNewSession = this.recording === null;
     await this.runChange(async () => {
       if (!this.userId) throw new Error('startRecording was called without an active user');
       this.recording ??= this.createRecording(this.userId, { carId: await this.sessionSync.findLastCarId() });
       this.recording.applyTags(tags);
     });
-    await this.resumeRecording();
+    try {
+      await this.resumeRecording();
+    } catch (error) {
+      if (isNewSession) await this.runChange(() => this.replaceRecording(null));
+      throw error;
+    }
   }
 
   pauseRecording(): Promise<void> {

@@ -16,6 +16,7 @@ import {
 
 const MAX_SESSION_DURATION_MS = 24 * 60 * 60_000;
 const MAX_SESSION_SAMPLE_COUNT = MAX_SESSION_DURATION_MS / MIN_SAMPLE_INTERVAL_MS;
+const PREVIEW_SAMPLE_COUNT = 500;
 const MAX_RECENT_SAMPLE_COUNT = 1200;
 // A restart within this time is bridged like a tunnel, in which Android destroys a headless runtime for lack of fixes.
 const MAX_BRIDGED_INTERRUPTION_MS = 15 * 60_000;
@@ -103,8 +104,9 @@ export class Recording {
       return null;
     }
     await this.saveChanges();
-    const samples = await readLocalSamples(this.database, sessionId);
-    await queueRecording(this.database, userId, buildFinishedSession(sessionId, tags, this.totals, samples));
+    const stride = Math.ceil(this.totals.sampleCount / PREVIEW_SAMPLE_COUNT);
+    const previewSamples = await readLocalSamples(this.database, sessionId, stride);
+    await queueRecording(this.database, userId, buildFinishedSession(sessionId, tags, this.totals, previewSamples));
     return sessionId;
   }
 

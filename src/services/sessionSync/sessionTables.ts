@@ -24,10 +24,16 @@ export function migrateSessionTables(database: LocalDatabase): Promise<void> {
   return database.migrate('driveSessions', migrations);
 }
 
-export async function readLocalSamples(database: LocalDatabase, sessionId: string): Promise<Sample[]> {
+/** A stride of n returns every nth sample, and the first of each segment. */
+export async function readLocalSamples(
+  database: LocalDatabase,
+  sessionId: string,
+  stride: number = 1,
+): Promise<Sample[]> {
   const rows = await database.readRows<{ content: string }>(
-    'SELECT content FROM session_samples WHERE session_id = ? ORDER BY sequence',
-    [sessionId],
+    `SELECT content FROM session_samples
+     WHERE session_id = ? AND (sequence % ? = 0 OR content ->> 'isSegmentStart') ORDER BY sequence`,
+    [sessionId, stride],
   );
   return rows.map(({ content }) => JSON.parse(content) as Sample);
 }

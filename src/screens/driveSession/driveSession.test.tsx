@@ -1,0 +1,93 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { DriveSession } from '@/domain/apiTypes';
+import { createCar } from '@/services/api/cars';
+import { startLiveDrive } from '@/services/api/liveDrives';
+import { listOwnRoutes } from '@/services/api/routes';
+import type { AppServices } from '@/services/appServices';
+import { DRIVE_LOG_QUERY_KEY } from '@/services/sessionSync/sessionSyncService';
+import { getUnreachableUrl } from '@/testing/apiServerProcess';
+import { buildStraightFixes, DRIVE_START_MS } from '@/testing/driveFixes';
+import { fillField, pressButton, renderApp } from '@/testing/renderApp';
+import { createTestAccount } from '@/testing/testAccount';
+import { createTestGroup } from '@/testing/testGroup';
+import { createFakeDevice, startServices } from '@/testing/testServices';
+
+function driveFiveKm({ locationStream }: AppServices) {
+  return act(() => locationStream.dispatchFixes(buildStraightFixes(0, 250)));
+}
+
+async function openDrivesTab() {
+  fireEvent.press(await screen.findByLabelText('Drives tab'));
+}
+
+it('records without background location, takes a title in the summary and saves the drive as a route', async () => {
+  const account = await createTestAccount('Driver');
+  await createCar(account.api, { make: 'Mazda', model: 'MX-5', year: 2019 });
+  const { services, device } = await renderApp(account);
+  device.location.hasRequestedBackgroundPermission = false;
+  await openDrivesTab();
+  await pressButton('Record a drive');
+  await pressButton('Not now');
+  await screen.findByText('Pause');
+  await driveFiveKm(services);
+  expect(screen.getByLabelText('Speed: 72 km/h')).toBeOnTheScreen();
+
+  await pressButton('Stop');
+  await screen.findByText('Change the car');
+  await pressButton('Name this drive');
+  await fillField('Title', 'Scouting run');
+  await pressButton('Save');
+  await pressButton('Drive options');
+  fireEvent.press(await screen.findByText('Save as a route'));
+
+  await screen.findByText('Navigate');
+  expect((await listOwnRoutes(account.api)).items).toMatchObject([
+    { name: 'Scouting run', distanceKm: expect.closeTo(5, 1) },
+  ]);
+});
+
+it('says that Stop also ends sharing in a live drive', async () => {
+  const account = await createTestAccount('Driver');
+  const drive = await startLiveDrive(account.api, { groupId: (await createTestGroup(account)).id });
+  const { services } = await renderApp(account);
+  await act(() => services.recorder.startRecording());
+  await act(() => services.liveDrive.joinDrive(drive, null));
+  fireEvent.press(await screen.findByTestId('recorderBar'));
+
+  await pressButton('Stop');
+
+  expect(await screen.findByText(/Stopping also ends sharing/)).toBeOnTheScreen();
+});
+
+it('offers to resume after a process kill', async () => {
+  const device = createFakeDevice();
+  const killedServices = await startServices(device, await createTestAccount('Driver'));
+  await killedServices.recorder.startRecording();
+  await driveFiveKm(killedServices);
+
+  await renderApp(undefined, device);
+  await screen.findByText('Resume your drive?');
+  await pressButton('Not now');
+
+  await screen.findByText('Paused');
+  expect(screen.getByTestId('recorderBar')).toHaveTextContent(/5\.0 km · 4:10/);
+});
+
+it('shows a cached log of 2,000 drives at once, and mounts only the visible rows', async () => {
+  const device = { ...createFakeDevice(), apiBaseUrl: await getUnreachableUrl() };
+  const { services } = await renderApp(await createTestAccount('Driver'), device);
+  const items = Array.from({ length: 2000 }, (_, index): Partial<DriveSession> => ({
+    id: String(index),
+    title: `Drive ${index}`,
+    startedAt: new Date(DRIVE_START_MS - index * 86_400_000).toISOString(),
+    distanceKm: 5,
+    durationMin: 4,
+    previewSegments: [],
+  }));
+  services.queryClient.setQueryData([...DRIVE_LOG_QUERY_KEY, 'pages', {}], { pages: [{ items }], pageParams: [null] });
+
+  await openDrivesTab();
+
+  expect(screen.getByText('Drive 0')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Drive \d+$/).length).toBeLessThan(40);
+});
