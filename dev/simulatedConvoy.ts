@@ -1,0 +1,1 @@
+export const CONVOY_SPEED_KMH = 48;
