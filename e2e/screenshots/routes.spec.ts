@@ -107,7 +107,8 @@ test('route lists with long names and miles', async ({ openApp, apiServer }) => 
 test('subscription and Paywall', async ({ openApp }) => {
   const app = await openApp(await createTestAccount('Alex Morgan'), '/subscription');
   await captureScreen(app, 'routes/subscription-free');
-  const plans = await app.page.evaluate(() => window.camberDev.billing.plans.splice(0));
+  const plans = await app.page.evaluate(() => window.camberDev.billing.plans);
+  await app.page.evaluate(() => void (window.camberDev.billing.plans = []));
   await app.pressButton('Get Camber Pro');
   await captureScreen(app, 'routes/paywall-no-plans');
   await app.pressButton('Not now');

@@ -19,11 +19,13 @@ export function useRouteGenerationQuota(): UseQueryResult<RouteGenerationQuota> 
 }
 
 export interface RouteGenerator {
-  /** Opens the Paywall if the quota is used up, and continues after a purchase. */
-  generate: (input: RouteGenerationInput) => void;
-  /** Discards the candidates or the error. Call it when the user changes the request. */
-  reset: () => void;
-  candidates: RouteCandidate[] | undefined;
+  /**
+   * Opens the Paywall if the quota is used up, and continues after a purchase.
+   * Resolves with undefined after a failure, which error then holds.
+   */
+  generateCandidates: (input: RouteGenerationInput) => Promise<RouteCandidate[] | undefined>;
+  /** Clears error, and makes the next generation a new request instead of a retry. */
+  resetRequest: () => void;
   isGenerating: boolean;
   error: Error | null;
 }
@@ -39,27 +41,25 @@ export function useRouteGenerator(): RouteGenerator {
     meta: { hasInlineError: true },
   });
 
-  function generate(input: RouteGenerationInput): void {
+  async function generateCandidates(input: RouteGenerationInput): Promise<RouteCandidate[] | undefined> {
     requestId.current ??= randomUUID();
     const request = { ...input, requestId: requestId.current };
-    mutation.mutate(request, {
-      onError(error) {
-        if (!hasErrorStatus(error, 402)) return;
-        runWithPro('routeQuota', () => mutation.mutateAsync(request)).catch(logError('generate routes'));
-      },
-    });
+    let candidates: RouteCandidate[] | undefined;
+
+    async function sendRequest(): Promise<void> {
+      candidates = (await mutation.mutateAsync(request)).candidates;
+    }
+
+    await sendRequest()
+      .catch((error: unknown) => (hasErrorStatus(error, 402) ? runWithPro('routeQuota', sendRequest) : undefined))
+      .catch(logError('generate routes after a purchase'));
+    return candidates;
   }
 
-  function reset(): void {
+  function resetRequest(): void {
     requestId.current = null;
     mutation.reset();
   }
 
-  return {
-    generate,
-    reset,
-    candidates: mutation.data?.candidates,
-    isGenerating: mutation.isPending,
-    error: mutation.error,
-  };
+  return { generateCandidates, resetRequest, isGenerating: mutation.isPending, error: mutation.error };
 }

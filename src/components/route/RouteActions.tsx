@@ -5,18 +5,27 @@ import { ListRow, Pill, RowGroup } from '@/components/ui';
 import type { Route } from '@/domain/apiTypes';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useExportGpx } from '@/hooks/useExportGpx';
+import { requestConfirmation } from '@/services/feedback';
 import { formatCount } from '@/utils/text';
+
+const meetAtStartConfirmation = {
+  title: 'Meet at the start?',
+  message: 'Everyone who can see the event will see exactly where this route starts.',
+  confirmLabel: 'Meet there',
+  cancelLabel: 'Elsewhere',
+};
 
 export function RouteActions({ route: { id, line, privacy } }: { route: Route }): ReactNode {
   const navigation = useNavigation();
   const { isPro } = useCurrentUser();
   const { exportGpx, isExporting } = useExportGpx();
 
-  function createEvent(): void {
+  async function createEvent(): Promise<void> {
     const [lat, lon] = line.geometry[0];
-    // A hidden start can be the owner's home, so it is not proposed as the meeting point.
+    // A hidden start can be the owner's home.
     const isStartHidden = privacy?.isStartPublic === false;
-    navigation.navigate('EventEditor', isStartHidden ? { routeId: id } : { routeId: id, lat, lon });
+    const shouldMeetAtStart = !isStartHidden || (await requestConfirmation(meetAtStartConfirmation));
+    navigation.navigate('EventEditor', shouldMeetAtStart ? { routeId: id, lat, lon } : { routeId: id });
   }
 
   return (

@@ -12,10 +12,11 @@ interface GenerateButtonProps {
   /** Null while the request is incomplete. */
   input: RouteGenerationInput | null;
   generator: RouteGenerator;
+  onGenerate: (input: RouteGenerationInput) => void;
 }
 
 /** The generator's main button, with the reason above it when generation fails or cannot run. */
-export function GenerateButton({ label, input, generator }: GenerateButtonProps): ReactNode {
+export function GenerateButton({ label, input, generator, onGenerate }: GenerateButtonProps): ReactNode {
   const isOnline = useIsOnline();
   const hasRoadData = useRoadCoverage() !== null;
 
@@ -36,7 +37,7 @@ export function GenerateButton({ label, input, generator }: GenerateButtonProps)
         variant="gradient"
         isLoading={generator.isGenerating}
         isDisabled={!input || !isOnline || !hasRoadData}
-        onPress={() => input && generator.generate(input)}
+        onPress={() => input && onGenerate(input)}
       />
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Button, IconButton, ListRow, RowGroup } from '@/components/ui';
 import { toLatLon } from '@/domain/geometry';
 import type { NamedLocation } from '@/domain/namedLocation';
+import { useLocationAccess } from '@/hooks/location';
 import { useLocationSearch } from '@/hooks/useLocationPicker';
 import { MAX_VIA_POINT_COUNT, type RouteRequest } from '@/utils/routeRequest';
 
@@ -14,6 +15,7 @@ export interface RouteRequestProps {
 export function RequestLocations({ request, onChange }: RouteRequestProps): ReactNode {
   const { mode, start, viaPoints, destination } = request;
   const searchLocation = useLocationSearch();
+  const isStartMissing = useLocationAccess().permission === 'denied' && !start;
 
   async function chooseLocation(
     pickerTitle: string,
@@ -28,7 +30,8 @@ export function RequestLocations({ request, onChange }: RouteRequestProps): Reac
       <ListRow
         icon={start ? 'flag' : 'navigate'}
         tone="success"
-        title={start?.name ?? 'Your location'}
+        title={isStartMissing ? 'Choose a start' : (start?.name ?? 'Your location')}
+        titleColor={isStartMissing ? 'primary' : 'text'}
         subtitle={mode === 'loop' ? 'Start and finish' : 'Start'}
         trailing={
           start ? (

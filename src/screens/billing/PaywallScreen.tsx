@@ -28,55 +28,51 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     if (isPro) resumeAction();
   }, [isPro]);
 
-  function renderOffer(plans: BillingPlan[]): ReactNode {
-    const planId = chosenPlanId ?? plans.at(0)?.id;
-    return (
-      <>
-        {plans.map((plan) => (
-          <PlanOption
-            key={plan.id}
-            plan={plan}
-            isSelected={plan.id === planId}
-            onSelect={() => setChosenPlanId(plan.id)}
-          />
-        ))}
-        {planId === undefined && (
-          <Notice
-            tone="primary"
-            icon="storefront-outline"
-            title="Pro isn’t on sale yet"
-            message="Clubs, events, live drives and your drive log stay free."
-          />
-        )}
-        <StoreTransactionNotice transaction={transaction} />
-        {planId === undefined ? (
-          <Button label="Not now" variant="secondary" onPress={navigation.goBack} />
-        ) : (
-          <Button
-            label="Continue"
-            variant="gradient"
-            isLoading={transaction.isPending}
-            onPress={() => transaction.mutate({ type: 'purchase', planId })}
-          />
-        )}
-      </>
-    );
+  const planId = chosenPlanId ?? plansQuery.data?.at(0)?.id;
+
+  function renderPlans(plans: BillingPlan[]): ReactNode {
+    if (plans.length === 0) {
+      return (
+        <Notice
+          tone="primary"
+          icon="storefront-outline"
+          title="Pro isn’t on sale yet"
+          message="Clubs, events and live drives stay free."
+        />
+      );
+    }
+    return plans.map((plan) => (
+      <PlanOption key={plan.id} plan={plan} isSelected={plan.id === planId} onSelect={() => setChosenPlanId(plan.id)} />
+    ));
   }
 
   return (
     <ThemeContext value={themes.dark}>
       <Screen isFullBleed>
         <LightStatusBar />
-        <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom: bottom }]}>
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <PaywallHero reason={route.params.reason} />
           <Column gap="md" style={styles.offer}>
             <ProBenefits />
             <QueryView query={plansQuery} skeleton={<SkeletonCards count={2} thumbnailSize={38} />}>
-              {renderOffer}
+              {renderPlans}
             </QueryView>
           </Column>
-          <PaywallLinks transaction={transaction} />
         </ScrollView>
+        <Column gap="sm" style={[styles.footer, { paddingBottom: bottom }]}>
+          <StoreTransactionNotice transaction={transaction} />
+          {planId === undefined ? (
+            <Button label="Not now" variant="secondary" isDisabled={plansQuery.isPending} onPress={navigation.goBack} />
+          ) : (
+            <Button
+              label="Continue"
+              variant="gradient"
+              isLoading={transaction.isPending}
+              onPress={() => transaction.mutate({ type: 'purchase', planId })}
+            />
+          )}
+          <PaywallLinks transaction={transaction} />
+        </Column>
         <IconButton
           icon="close"
           label="Close"
@@ -92,5 +88,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   offer: { padding: spacing.lg, paddingBottom: spacing.xs },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   close: { position: 'absolute', left: spacing.lg, marginTop: 6 },
 });

@@ -45,14 +45,14 @@ export function SubscriptionScreen(): ReactNode {
             trailing={<Pill label="Active" tone="success" />}
           />
         ) : (
-          <ListRow icon="car-sport-outline" title="Free plan" subtitle="3 route generations a week and 1 offline map" />
+          <ListRow icon="car-sport-outline" title="Free plan" subtitle="3 routes a week · 1 offline map" />
         )}
         {!isPro && quota && (
           <ListRow
             icon="git-branch-outline"
             tone="success"
             title={`${formatCount(quota.remainingCount, 'generation')} left`}
-            subtitle={`Back to 3 on ${dayjs(quota.resetsAt).format('dddd D MMMM')}`}
+            subtitle={`Resets on ${dayjs(quota.resetsAt).format('dddd D MMMM')}`}
           />
         )}
         {subscription?.planId !== undefined && (

@@ -4,16 +4,22 @@ import { GenerateButton } from '@/components/routeGenerator/GenerateButton';
 import { GeneratorLayout } from '@/components/routeGenerator/GeneratorLayout';
 import { GeneratorMap } from '@/components/routeGenerator/GeneratorMap';
 import { RouteRequestForm } from '@/components/routeGenerator/RouteRequestForm';
-import { Button, Column, Row } from '@/components/ui';
-import type { Route } from '@/domain/apiTypes';
+import { Button, Column, Notice, Row } from '@/components/ui';
+import type { Route, RouteCandidate, RouteGenerationInput } from '@/domain/apiTypes';
 import { useUserPosition } from '@/hooks/location';
 import { generatedRouteResults, useRouteGenerator } from '@/hooks/routeGeneration';
 import { useSaveRouteCandidate } from '@/hooks/routes';
 import { useCloseWithResult } from '@/hooks/screenResult';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { ScreenProps } from '@/navigation/types';
 import { showSuccessToast } from '@/services/feedback';
 import { buildGenerationInput, createRouteRequest, type RouteRequest } from '@/utils/routeRequest';
+
+interface GenerationResult {
+  request: RouteRequest;
+  candidates: RouteCandidate[];
+}
 
 export function RouteGeneratorScreen({ navigation, route: { params = {} } }: ScreenProps<'RouteGenerator'>): ReactNode {
   const unit = useDistanceUnit();
@@ -22,14 +28,25 @@ export function RouteGeneratorScreen({ navigation, route: { params = {} } }: Scr
   const saveCandidate = useSaveRouteCandidate();
   const closeWithRoute = useCloseWithResult(generatedRouteResults, params.requestId);
   const [request, setRequest] = useState(() => createRouteRequest(unit, params.start, params.destination));
+  const [result, setResult] = useState<GenerationResult | null>(null);
   const [selectedId, setSelectedId] = useState<string>();
+  useDiscardGuard({ isDirty: result !== null && !saveCandidate.isSuccess, isSubmitting: saveCandidate.isPending });
 
-  const { candidates } = generator;
+  // Adjusting replaces request but keeps result, which may have cost the week's last generation.
+  const candidates = result?.request === request ? result.candidates : undefined;
   const selectedCandidate = candidates?.find(({ id }) => id === selectedId) ?? candidates?.[0];
 
   function changeRequest(changes: Partial<RouteRequest>): void {
-    generator.reset();
+    generator.resetRequest();
     setRequest((current) => ({ ...current, ...changes }));
+  }
+
+  async function generateResult(input: RouteGenerationInput): Promise<void> {
+    const newCandidates = await generator.generateCandidates(input);
+    if (!newCandidates) return;
+    saveCandidate.reset();
+    setRequest(request);
+    setResult({ request, candidates: newCandidates });
   }
 
   // The candidates stay below Route Detail, so that another one can be saved without a new generation.
@@ -41,7 +58,7 @@ export function RouteGeneratorScreen({ navigation, route: { params = {} } }: Scr
 
   const footer = selectedCandidate ? (
     <Row gap="sm">
-      <Button label="Adjust" variant="secondary" onPress={generator.reset} />
+      <Button label="Adjust" variant="secondary" onPress={() => changeRequest({})} />
       <Column isFlexible>
         <Button
           label="Save route"
@@ -56,6 +73,7 @@ export function RouteGeneratorScreen({ navigation, route: { params = {} } }: Scr
       label={request.start ? 'Generate routes' : 'Generate from here'}
       input={buildGenerationInput(request, userPosition, unit)}
       generator={generator}
+      onGenerate={generateResult}
     />
   );
 
@@ -81,7 +99,17 @@ export function RouteGeneratorScreen({ navigation, route: { params = {} } }: Scr
           onSelect={setSelectedId}
         />
       ) : (
-        <RouteRequestForm request={request} onChange={changeRequest} />
+        <>
+          {result && (
+            <Notice
+              tone="primary"
+              icon="arrow-undo-outline"
+              message="Your last routes are still here."
+              action={{ label: 'Show', onPress: () => setRequest(result.request) }}
+            />
+          )}
+          <RouteRequestForm request={request} onChange={changeRequest} />
+        </>
       )}
     </GeneratorLayout>
   );

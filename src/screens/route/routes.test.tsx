@@ -48,6 +48,12 @@ async function openPaywallByExport(device: ReturnType<typeof createFakeDevice>) 
   await pressButton(/Export GPX/);
 }
 
+async function renderAppInRegion(account: TestAccount) {
+  const device = createFakeDevice();
+  device.location.position = (await account.api.get('/basemap/region')).data.sampleLoop[0];
+  return (await renderApp(account, device)).services;
+}
+
 describe('Paywall', () => {
   it.each(['Continue', 'Restore purchases'])('resumes the gated action after "%s"', async (buttonName) => {
     const receipt = buildReceipt();
@@ -109,11 +115,20 @@ describe('Route Generator', () => {
     expect(device.location.settingsOpenCount).toBe(1);
   });
 
+  it('shows the last candidates again after Adjust', async () => {
+    await renderAppInRegion(await createTestAccount('Alex Morgan'));
+    await pressButton('Generate route');
+    await pressButton('Generate from here');
+    await pressButton('Adjust');
+
+    await pressButton('Show');
+
+    expect(await screen.findByRole('button', { name: 'Save route' })).toBeOnTheScreen();
+  });
+
   it('counts a generation once when its response is lost and the user retries', async () => {
     const account = await createTestAccount('Alex Morgan');
-    const device = createFakeDevice();
-    device.location.position = (await account.api.get('/basemap/region')).data.sampleLoop[0];
-    const { api } = (await renderApp(account, device)).services;
+    const { api } = await renderAppInRegion(account);
     jest.spyOn(api, 'post').mockImplementationOnce(async (path, body) => {
       await account.api.post(path, body);
       throw new ApiError({ code: 'request_timeout', message: 'response lost' }, null);
