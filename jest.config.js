@@ -18,6 +18,8 @@ module.exports = {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',
+      // Metro uses this package's source too. Its compiled worklets capture all of react-native.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       // These two select the same packages' CommonJS builds.
       '^axios$': require.resolve('axios'),
       '^(victory(-(?!native|vendor)[a-z-]+)?)(/es)?$': '<rootDir>/node_modules/$1/lib',

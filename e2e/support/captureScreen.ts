@@ -13,10 +13,14 @@ const variants = [
 
 async function waitUntilSettled(page: Page) {
   await page.waitForTimeout(SETTLE_TIME_MS);
-  await page.waitForFunction(() => {
-    const mapElements = [...document.querySelectorAll('[data-testid=map]:not([aria-hidden="true"] *)')];
-    return !mapElements.some((element) => element.clientHeight > 0) || window.camberDev.getVisibleMap()?.loaded();
-  });
+  await page.waitForFunction(
+    () => {
+      const mapElements = [...document.querySelectorAll('[data-testid=map]:not([aria-hidden="true"] *)')];
+      return !mapElements.some((element) => element.clientHeight > 0) || window.camberDev.getVisibleMap()?.loaded();
+    },
+    undefined,
+    { timeout: 120_000, polling: 200 },
+  );
 }
 
 /** Saves the current screen as screenshots/<name>.<light|dark|small>.png. */
