@@ -73,6 +73,7 @@ func runServer(ctx context.Context, environment map[string]string) error {
 		return err
 	}
 	mux := http.NewServeMux()
+	mux.HandleFunc("GET /runtime-stats", serveRuntimeStats)
 	mux.Handle("/basemap/", basemapHandler)
 	mux.Handle("/", moveSubprotocolToken(application.Handler))
 	application.Handler = allowLoopbackOrigins(mux)

@@ -16,6 +16,7 @@ Commands:
   migrate        apply pending migrations
   import-roads   build the road graph file from an OpenStreetMap extract
   grant-pro      give an account Pro, or revoke it
+  delete-user    delete an account with its rows and photos
 `
 
 var commands = map[string]func(ctx context.Context, arguments []string) error{
@@ -23,6 +24,7 @@ var commands = map[string]func(ctx context.Context, arguments []string) error{
 	"migrate":      runMigrate,
 	"import-roads": runImportRoads,
 	"grant-pro":    runGrantPro,
+	"delete-user":  runDeleteUser,
 }
 
 func main() {
