@@ -1,5 +1,6 @@
 -- +goose Up
-CREATE INDEX ON users (xp DESC, id) WHERE NOT ghost_mode;
+-- The XP indexes omit the user id so that equal values are deduplicated, which makes counting a rank cheap.
+CREATE INDEX ON users (xp) WHERE NOT ghost_mode;
 CREATE INDEX ON users (id) WHERE ghost_mode;
 
 -- Sum of drive_sessions.xp_earned by the week of started_at, stored so that the weekly leaderboard can use an index.
@@ -10,7 +11,7 @@ CREATE TABLE weekly_xp_totals (
     xp integer NOT NULL,
     PRIMARY KEY (user_id, week_start)
 );
-CREATE INDEX ON weekly_xp_totals (week_start, xp DESC, user_id);
+CREATE INDEX ON weekly_xp_totals (week_start, xp);
 
 -- +goose StatementBegin
 CREATE FUNCTION update_weekly_xp_total() RETURNS trigger LANGUAGE plpgsql AS $$
