@@ -38,7 +38,7 @@ async function buildInput({ drivers, region }: Community, sample: SampleEvent): 
   };
 }
 
-async function addRsvp({ api, user }: SeedDriver, eventId: string, index: number): Promise<void> {
+export async function addRsvp({ api, user }: SeedDriver, eventId: string, index: number): Promise<void> {
   const carId = (await listCars(api, user.id)).at(0)?.id;
   // This range is reserved for fiction.
   const phoneNumber = `+44 7700 900${100 + index}`;

@@ -111,8 +111,8 @@ test('a member moves up the waitlist, acknowledges a change and keeps the event 
 
   await cancelRsvp(organizer.api, event.id);
   await editTestEvent(organizer, event.id, { meetingPointName: 'Upper car park' });
-  await app.loadPath('/');
-  await app.pressButton(/^Inbox, \d+ unread/);
+  await app.pressButton('Back');
+  await app.pressButton(/^Inbox/);
   await app.pressButton(/You’re going to Breakfast Run/);
   await app.pressButton('Got it');
   await expect

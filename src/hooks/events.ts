@@ -33,6 +33,8 @@ export function useEvent(eventId: string | undefined, refetchInterval?: number):
     queryKey: getEventQueryKey(eventId ?? ''),
     queryFn: eventId === undefined ? skipToken : () => eventSync.refreshEvent(eventId),
     refetchInterval,
+    // A screen that a notification opens must not trust a copy from seconds before the change.
+    refetchOnMount: refetchInterval === undefined ? true : 'always',
   });
 }
 

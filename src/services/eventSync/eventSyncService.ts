@@ -70,15 +70,15 @@ export class EventSyncService implements UserScopedService {
     return this.enqueue(() => Promise.resolve(this.storage?.findEvent(eventId) ?? null));
   }
 
-  /** Fetches an event, and updates its stored copy and its reminder. */
+  /** Fetches an event. Its stored copy and its reminder are updated in the background, ahead of any later readEvent. */
   async refreshEvent(eventId: string): Promise<Event> {
     const { storage } = this;
     try {
       const event = await getEvent(this.core.api, eventId);
-      await this.updateCopy(storage, eventId, shouldStoreEvent(event) ? event : null);
+      this.updateCopy(storage, eventId, shouldStoreEvent(event) ? event : null);
       return event;
     } catch (error) {
-      if (hasErrorStatus(error, 404)) await this.updateCopy(storage, eventId, null);
+      if (hasErrorStatus(error, 404)) this.updateCopy(storage, eventId, null);
       throw error;
     }
   }
@@ -102,6 +102,8 @@ export class EventSyncService implements UserScopedService {
       this.core.queryClient.setQueryData(getEventQueryKey(eventId), event);
     }
     if (outdatedEventIds.size > 0) invalidateResources(this.core.queryClient, ['events']);
+    // The permission can have been granted in Settings since the last change.
+    await this.enqueue(() => this.scheduleReminders());
   }
 
   async requestReminderPermission(): Promise<void> {
@@ -110,10 +112,8 @@ export class EventSyncService implements UserScopedService {
   }
 
   private readonly startSync = (): void => {
-    if (!focusManager.isFocused()) return;
-    // The permission can have been granted in Settings meanwhile.
-    this.enqueue(() => this.scheduleReminders()).catch(logError('schedule reminders'));
-    if (onlineManager.isOnline()) this.syncEvents().catch(logUnlessUnreachable('sync events'));
+    if (focusManager.isFocused() && onlineManager.isOnline())
+      this.syncEvents().catch(logUnlessUnreachable('sync events'));
   };
 
   private async listAttendedEvents(cursor?: string): Promise<EventSummary[]> {
@@ -122,18 +122,18 @@ export class EventSyncService implements UserScopedService {
   }
 
   /** Stores event, or deletes the copy if it is null. A response that arrives after a sign-out is ignored. */
-  private updateCopy(storage: EventStorage | null, eventId: string, event: Event | null): Promise<void> {
-    return this.enqueue(async () => {
+  private updateCopy(storage: EventStorage | null, eventId: string, event: Event | null): void {
+    this.enqueue(async () => {
       if (!storage || storage !== this.storage) return;
       const copy = storage.findEvent(eventId);
-      if (event && event.version >= (copy?.version ?? 0)) {
-        await storage.saveEvent(event);
-        if (isUnreported(event, storage.userId))
-          this.reportStoredVersion(event).catch(logUnlessUnreachable('report readiness'));
-      } else if (!event && copy) {
-        await storage.deleteEvent(eventId);
+      if (event && copy && event.version < copy.version) return;
+      if (JSON.stringify(event) !== JSON.stringify(copy ?? null)) {
+        await (event ? storage.saveEvent(event) : storage.deleteEvent(eventId));
+        await this.scheduleReminders().catch(logError('schedule reminders'));
       }
-      await this.scheduleReminders();
+      if (event && isUnreported(event, storage.userId)) {
+        this.reportStoredVersion(event).catch(logUnlessUnreachable('report readiness'));
+      }
     }).catch(logError('store event'));
   }
 
