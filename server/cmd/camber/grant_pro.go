@@ -5,11 +5,9 @@ import (
 	"errors"
 	"flag"
 	"fmt"
-	"strings"
 	"time"
 
 	"camber/server/internal/billing"
-	"camber/server/internal/database"
 )
 
 const maxGrantDayCount = 36500
@@ -33,13 +31,10 @@ func runGrantPro(ctx context.Context, arguments []string) error {
 		return err
 	}
 	defer db.Close()
-	email := strings.ToLower(strings.TrimSpace(flags.Arg(0)))
-	user, err := db.GetUserByEmail(ctx, email)
-	if database.IsNoRows(err) {
-		return fmt.Errorf("no account has the e-mail address %q", email)
-	}
+	email := flags.Arg(0)
+	user, err := findUserByEmail(ctx, db, email)
 	if err != nil {
-		return fmt.Errorf("get user %q: %w", email, err)
+		return err
 	}
 
 	switch {
@@ -56,6 +51,6 @@ func runGrantPro(ctx context.Context, arguments []string) error {
 	if user, err = db.GetUser(ctx, user.ID); err != nil {
 		return fmt.Errorf("get user %q: %w", email, err)
 	}
-	fmt.Printf("%s: isPro=%t\n", email, user.IsPro)
+	fmt.Printf("%s: isPro=%t\n", user.Email, user.IsPro)
 	return nil
 }
