@@ -152,10 +152,17 @@ func TestHiddenUserGetsRankThatTheyWouldHave(t *testing.T) {
 func TestOwnRankIsExactBeyondListedEntries(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	insertUsersWithSessions(t, server, 150, 1)
+	_, err := server.DB.Pool.Exec(t.Context(), `
+		WITH leaders AS (
+			INSERT INTO users (email, password_hash, ghost_mode, xp, created_at)
+			SELECT number || '@example.com', '', number <= 10, 100 + number, $1 FROM generate_series(1, 150) AS number
+			RETURNING id, xp
+		)
+		INSERT INTO weekly_xp_totals (user_id, week_start, xp) SELECT id, $1, xp FROM leaders`, weekStart)
+	require.NoError(t, err)
 	user := server.SignUp(t, "Alex")
 	user.RecordDrive(t, apitest.Drive{DistanceKm: 2})
-	const visibleUserCount = 150 - 150/ghostUserInterval
+	const visibleUserCount = 140
 
 	for _, query := range periodQueries {
 		actual := getLeaderboard(t, user, query)
