@@ -30,7 +30,9 @@ function planSpeedsMps(route: RouteIndex, cruiseSpeedMps: number): number[] {
     if (index === 0 || index === lastIndex) return MIN_SPEED_MPS;
     const [before, after] = [index - 1, index + 1].map((neighbor) => getHeadingDeg(route, neighbor * PLAN_STEP_M));
     const radiusM = (2 * PLAN_STEP_M) / Math.abs((calculateTurnDeg(before, after) * Math.PI) / 180);
-    return Math.min(cruiseSpeedMps, Math.sqrt(MAX_LATERAL_ACCELERATION_MPS2 * radiusM));
+    // Traffic and villages vary the pace along the road.
+    const paceFactor = 0.84 + 0.1 * Math.sin(index / 130) + 0.06 * Math.sin(index / 37);
+    return Math.min(cruiseSpeedMps * paceFactor, Math.sqrt(MAX_LATERAL_ACCELERATION_MPS2 * radiusM));
   });
 
   function limitSpeed(index: number, neighborIndex: number, accelerationMps2: number): void {

@@ -14,8 +14,10 @@ test('acceptance check 3: a 5 km drive recorded offline is saved, then syncs for
   const account = await createTestAccount('Alex Morgan');
   const app = await openApp(account);
   await app.openTab('Drives');
+  await app.page.evaluate(() => (window.camberDev.location.hasRequestedBackgroundPermission = false));
   await app.setOffline(true);
   await app.pressButton('Record');
+  await test.step('decline background location', () => app.pressDialogButton('Not now'));
   await expect(app.getButton('Pause')).toBeVisible();
 
   await driveStraight(app, 5000);

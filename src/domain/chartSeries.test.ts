@@ -1,12 +1,22 @@
-import { buildAxisTicks, downsampleSeries, findPointAtX } from './chartSeries';
+import { buildAxisTicks, downsampleSeries, findPointAtX, selectPeakIndexes } from './chartSeries';
 
 const points = Array.from({ length: 36_000 }, (_, x) => ({ x, y: { 777: 250, 20_001: -40 }[x] ?? 80 }));
 
-it('keeps both ends and single-sample peaks when it downsamples', () => {
-  const actual = downsampleSeries(points, 120);
+it('selects both ends and single-sample peaks', () => {
+  const actual = selectPeakIndexes(
+    points.map(({ y }) => y),
+    120,
+  );
 
   expect(actual.length).toBeLessThanOrEqual(120);
-  expect(actual).toEqual(expect.arrayContaining([points[0], points[777], points[20_001], points[35_999]]));
+  expect(actual).toEqual(expect.arrayContaining([0, 777, 20_001, 35_999]));
+});
+
+it('keeps the range of x and the peaks of y when it downsamples', () => {
+  expect(downsampleSeries(points, 2)).toEqual([
+    { x: 0, y: expect.closeTo(80, 1), minY: 80, maxY: 250 },
+    { x: 35_999, y: expect.closeTo(80, 1), minY: -40, maxY: 80 },
+  ]);
 });
 
 it.each([

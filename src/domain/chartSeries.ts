@@ -3,6 +3,12 @@ export interface ChartPoint {
   y: number;
 }
 
+/** Consecutive points, with their mean as y. */
+export interface ChartBucket extends ChartPoint {
+  minY: number;
+  maxY: number;
+}
+
 /** Returns at most maxCount indexes in order: both ends, and the lowest and highest value of each bucket between. */
 export function selectPeakIndexes(values: readonly number[], maxCount: number): number[] {
   if (values.length <= maxCount) return [...values.keys()];
@@ -17,9 +23,20 @@ export function selectPeakIndexes(values: readonly number[], maxCount: number): 
   return [...indexes.add(lastIndex)];
 }
 
-export function downsampleSeries(points: readonly ChartPoint[], maxPointCount: number): ChartPoint[] {
-  const values = points.map(({ y }) => y);
-  return selectPeakIndexes(values, maxPointCount).map((index) => points[index]);
+/** Returns at most maxBucketCount buckets, the first and the last of them at the x of the series' ends. */
+export function downsampleSeries(points: readonly ChartPoint[], maxBucketCount: number): ChartBucket[] {
+  const bucketCount = Math.min(points.length, maxBucketCount);
+  const bucketSize = points.length / bucketCount;
+  return Array.from({ length: bucketCount }, (_, index) => {
+    const bucket = points.slice(Math.round(index * bucketSize), Math.round((index + 1) * bucketSize));
+    const values = bucket.map(({ y }) => y);
+    return {
+      x: bucket[Math.round(((bucket.length - 1) * index) / Math.max(1, bucketCount - 1))].x,
+      y: values.reduce((sum, value) => sum + value) / values.length,
+      minY: Math.min(...values),
+      maxY: Math.max(...values),
+    };
+  });
 }
 
 /** Returns the first point at or after x, or the last point. points must be ordered by x and not empty. */

@@ -8,7 +8,7 @@ import { formatNumber } from '@/utils/units';
 import { AreaPlot, PLOT_HEIGHT, PLOT_PADDING } from './AreaPlot';
 import { ChartHeading } from './ChartHeading';
 
-const MAX_POINT_COUNT = 120;
+const MAX_BUCKET_COUNT = 64;
 const Y_INTERVAL_COUNT = 2.5;
 const CURSOR_DOT_SIZE = 12;
 const INNER_HEIGHT = PLOT_HEIGHT - PLOT_PADDING.top - PLOT_PADDING.bottom;
@@ -32,9 +32,9 @@ export function AreaChart<Point extends ChartPoint>(props: AreaChartProps<Point>
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [cursor, setCursor] = useState<Point | null>(null);
-  const plottedPoints = useMemo(() => downsampleSeries(points, MAX_POINT_COUNT), [points]);
-  const minY = Math.min(...plottedPoints.map(({ y }) => y));
-  const maxY = Math.max(...plottedPoints.map(({ y }) => y));
+  const buckets = useMemo(() => downsampleSeries(points, MAX_BUCKET_COUNT), [points]);
+  const minY = Math.min(...buckets.map((bucket) => bucket.minY));
+  const maxY = Math.max(...buckets.map((bucket) => bucket.maxY));
   // The axis spans at least ten units of the last reported digit, so that noise is not drawn as hills.
   const minSpanY = 10 ** (1 - fractionDigitCount);
   const yTicks = useMemo(
@@ -74,9 +74,7 @@ export function AreaChart<Point extends ChartPoint>(props: AreaChartProps<Point>
           style={styles.plot}
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         >
-          {innerWidth > 0 && (
-            <AreaPlot points={plottedPoints} yTicks={yTicks} xUnit={xUnit} color={color} width={width} />
-          )}
+          {innerWidth > 0 && <AreaPlot buckets={buckets} yTicks={yTicks} xUnit={xUnit} color={color} width={width} />}
           {cursor && (
             <View style={[styles.cursor, { left: PLOT_PADDING.left + (cursor.x / maxX) * innerWidth }]}>
               <View style={[styles.cursorDot, { backgroundColor: color, bottom: cursorFraction * INNER_HEIGHT }]} />

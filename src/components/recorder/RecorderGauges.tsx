@@ -56,7 +56,7 @@ export function RecorderGauges({ recording }: { recording: RecordingStatus }): R
 
 const useStyles = createStyleHook(({ colors }) => ({
   gauges: { paddingHorizontal: spacing.sm },
-  speed: { fontSize: 96, lineHeight: 104, letterSpacing: -5 },
-  compactSpeed: { fontSize: 68, lineHeight: 74, letterSpacing: -3 },
+  speed: { fontSize: 96, lineHeight: 104, letterSpacing: -2 },
+  compactSpeed: { fontSize: 68, lineHeight: 74, letterSpacing: -1.5 },
   totals: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md, backgroundColor: colors.mutedSurface },
 }));

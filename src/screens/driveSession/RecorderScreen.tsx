@@ -8,7 +8,7 @@ import { useUserPosition } from '@/hooks/location';
 import { useRecorderStore } from '@/store/recorder.store';
 import { fixedColors } from '@/theme';
 
-const ZOOM = 13;
+const ZOOM = 12;
 
 export function RecorderScreen(): ReactNode {
   const recording = useRecorderStore((state) => state.recording);

@@ -103,7 +103,7 @@ export class Recording {
       await deleteRecording(this.database, userId);
       return null;
     }
-    await this.saveChanges();
+    if (this.unsavedSamples.length > 0) await this.saveChanges();
     const stride = Math.ceil(this.totals.sampleCount / PREVIEW_SAMPLE_COUNT);
     const previewSamples = await readLocalSamples(this.database, sessionId, stride);
     await queueRecording(this.database, userId, buildFinishedSession(sessionId, tags, this.totals, previewSamples));
