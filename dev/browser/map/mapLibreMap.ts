@@ -55,6 +55,7 @@ export function createMap(
     if (container.clientHeight > 0)
       getProps().onIdle({ center: map.getCenter().toArray(), bounds: [west, south, east, north], zoom: map.getZoom() });
   }
+  map.on('error', ({ error }) => console.error(error.message));
   map.on('style.load', reportViewport);
   map.on('moveend', reportViewport);
   map.on('movestart', ({ originalEvent }) => originalEvent && getProps().onGesture());
