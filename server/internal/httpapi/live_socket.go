@@ -17,6 +17,8 @@ const socketBufferBytes = 512
 var liveUpgrader = websocket.Upgrader{
 	ReadBufferSize:  socketBufferBytes,
 	WriteBufferSize: socketBufferBytes,
+	// A foreign page cannot supply the Bearer token, and a proxy that rewrites Host would fail the default check.
+	CheckOrigin: func(*http.Request) bool { return true },
 	Error: func(w http.ResponseWriter, r *http.Request, _ int, reason error) {
 		writeError(w, r, apperror.New(apperror.Invalid, "invalid_request", "%v", reason))
 	},

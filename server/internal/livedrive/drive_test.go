@@ -92,6 +92,16 @@ func TestSummaryAccountsForEveryCar(t *testing.T) {
 	assert.Empty(t, fixture.getOutcomesByName(t, fixture.server.SignUp(t, "Non-member")))
 }
 
+func TestJoiningAgainKeepsFinish(t *testing.T) {
+	t.Parallel()
+	fixture := newEventDrive(t)
+	fixture.memberSocket.exchangeFrames(t, apimodel.ClientFrame{Type: apimodel.ClientFrameTypeFinish})
+
+	_, actual := fixture.joinDrive(t, fixture.member)
+
+	assert.Equal(t, apimodel.ParticipantStatusFinished, findParticipant(t, actual, fixture.member).Status)
+}
+
 func TestFinishDeliveredAfterEndCorrectsSummary(t *testing.T) {
 	t.Parallel()
 	fixture := newEventDrive(t)

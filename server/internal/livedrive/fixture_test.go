@@ -32,7 +32,7 @@ type testSocket struct {
 
 func dialSocket(user *apitest.Client) (*websocket.Conn, *http.Response, error) {
 	url := strings.Replace(user.Server.URL, "http", "ws", 1) + "/live"
-	return websocket.DefaultDialer.Dial(url, http.Header{"Authorization": {"Bearer " + user.Token}})
+	return websocket.DefaultDialer.Dial(url, http.Header{"Authorization": {"Bearer " + user.Token}, "Origin": {apitest.PublicBaseURL}})
 }
 
 func openSocket(t *testing.T, user *apitest.Client) testSocket {

@@ -61,6 +61,10 @@ func authorizeJoin(ctx context.Context, queries *database.Queries, userID, drive
 	if access.CanManage || previous.IsAdmitted || (isFirstJoin && !access.NeedsAdmission) {
 		participant.IsAdmitted, participant.Status = true, getAdmittedStatus(drive)
 	}
+	// A driver who has finished and joins again to watch stays finished.
+	if previous.IsAdmitted && previous.Status == string(apimodel.ParticipantStatusFinished) {
+		participant.Status = previous.Status
+	}
 	return participant, nil
 }
 
