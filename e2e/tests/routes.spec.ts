@@ -1,6 +1,6 @@
 import { fetchRegion } from '../../dev/region';
 import { createTestAccount, expect, test } from '../support/fixtures';
-import { buildGpxTrack, importGpx, saveGeneratedRoute } from '../support/routes';
+import { buildGpxTrack, importGpx, saveGeneratedRoute, setLocationPermission } from '../support/routes';
 
 test('acceptance check 1: the third free generation gives 3 candidates and the fourth opens the Paywall', async ({
   openApp,
@@ -50,4 +50,31 @@ test('an imported route appears on the Map until it is deleted', async ({ openAp
   await app.pressButton('Back');
 
   await expect.poll(() => app.getMapFeatures('lines')).toHaveLength(0);
+});
+
+test('the generator keeps its candidates after Adjust, and is disabled without location', async ({ openApp }) => {
+  const app = await openApp(await createTestAccount('Alex Morgan'), '/routes');
+  await app.pressButton('Generate route');
+  await app.pressButton('Generate from here');
+  await app.pressButton('Adjust');
+
+  await setLocationPermission(app, 'denied');
+
+  await expect(app.getButton('Generate from here')).toBeDisabled();
+  await expect(app.getButton('Location settings')).toBeVisible();
+
+  await app.pressButton('Show');
+
+  await expect(app.getButton('Save route')).toBeVisible();
+});
+
+test('a community route can be saved as a copy', async ({ openApp }) => {
+  await saveGeneratedRoute(await createTestAccount('Tom Becker'), { isPublic: true, name: 'Lakeside run' });
+  const app = await openApp(await createTestAccount('Alex Morgan'), '/routes');
+  await app.selectSegment('Community');
+  await app.pressButton(/^Lakeside run/);
+
+  await app.pressButton('Save a copy');
+
+  await expect(app.getText('Share to community')).toBeVisible();
 });

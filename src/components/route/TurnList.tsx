@@ -8,6 +8,7 @@ import type { Maneuver } from '@/domain/apiTypes';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { createStyleHook, radii, spacing } from '@/theme';
 import { describeCue } from '@/utils/guidanceText';
+import { capitalizeText } from '@/utils/text';
 import { formatDistance } from '@/utils/units';
 
 const NODE_SIZE = 34;
@@ -40,7 +41,7 @@ export function TurnList({ maneuvers, selectedIndex, onSelect }: TurnListProps):
           <View style={[styles.rail, !next && styles.hidden]} />
         </View>
         <Column isFlexible style={styles.text}>
-          <Typography variant="rowTitle">{describeCue(maneuver)}</Typography>
+          <Typography variant="rowTitle">{capitalizeText(describeCue(maneuver))}</Typography>
           {next && (
             <Typography variant="secondary" color="neutral">
               Then {formatDistance((next.routeProgressM - maneuver.routeProgressM) / 1000, unit)}

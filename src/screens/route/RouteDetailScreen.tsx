@@ -42,17 +42,19 @@ export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps
         footer={<RouteFooter route={route} />}
         onRefresh={query.refetch}
       >
-        <Row gap="md">
-          <Column isFlexible>
-            <Typography role="heading" variant="title">
-              {line.name}
-            </Typography>
-            <Typography variant="secondary" color="neutral">
-              {joinDetails(routeModeLabels[route.mode], formatClimb(line.elevationGainM, unit))}
-            </Typography>
-          </Column>
-          {route.isPublic && <Pill label={privacy ? 'Shared' : 'Community'} tone="success" icon="earth" />}
-        </Row>
+        <Column gap="xxs">
+          <Typography role="heading" variant="title">
+            {line.name}
+          </Typography>
+          <Row gap="md">
+            <Column isFlexible>
+              <Typography variant="secondary" color="neutral">
+                {joinDetails(routeModeLabels[route.mode], formatClimb(line.elevationGainM, unit))}
+              </Typography>
+            </Column>
+            {route.isPublic && <Pill label={privacy ? 'Shared' : 'Community'} tone="success" icon="earth" />}
+          </Row>
+        </Column>
         <Card>
           <RouteStats line={line} />
         </Card>
