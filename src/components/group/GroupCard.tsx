@@ -81,7 +81,7 @@ function JoinButton({ group }: { group: Group }): ReactNode {
 
 const styles = StyleSheet.create({
   body: { flexDirection: 'row', gap: spacing.md, padding: spacing.sm, paddingRight: spacing.md },
-  cover: { width: COVER_SIZE, maxWidth: '30%', minHeight: COVER_SIZE, borderRadius: radii.tile },
+  cover: { width: COVER_SIZE, maxWidth: '28%', minHeight: COVER_SIZE, borderRadius: radii.tile },
   footer: { flexWrap: 'wrap', justifyContent: 'space-between', marginTop: 'auto', paddingTop: spacing.xs },
   text: { paddingTop: spacing.sm, paddingBottom: 6 },
   joinButton: { position: 'absolute', right: 0, bottom: 0, paddingHorizontal: spacing.md, paddingVertical: spacing.lg },

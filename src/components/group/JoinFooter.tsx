@@ -10,7 +10,7 @@ export function JoinFooter({ group }: { group: Group }): ReactNode {
   const withdrawal = useRemoveMember(group.id);
   const { membership } = group;
 
-  if (membership?.status === 'pending') {
+  if (membership?.status === 'pending' && group.isApprovalRequired) {
     return (
       <>
         <Notice

@@ -5,6 +5,7 @@ import { RowGroup } from './Card';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
+import { Column } from './Stack';
 import { Touchable } from './Touchable';
 
 export interface RadioOption<Value> extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
@@ -30,7 +31,9 @@ export function RadioField<Value extends string>({
   }
 
   return (
-    <Field {...fieldProps}>
+    <Column gap="sm">
+      {/* The error stands above the options, whose end can be below a small screen's edge. */}
+      <Field {...fieldProps} />
       <View role="radiogroup" aria-label={fieldProps.label}>
         <RowGroup>
           {options.map(({ value, ...rowProps }) => (
@@ -45,7 +48,7 @@ export function RadioField<Value extends string>({
           ))}
         </RowGroup>
       </View>
-    </Field>
+    </Column>
   );
 }
 

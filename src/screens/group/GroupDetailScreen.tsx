@@ -44,7 +44,7 @@ function GroupDetail({ group }: { group: Group }): ReactNode {
         <StatusMessage
           icon="lock-closed-outline"
           title="This group is private"
-          message="Only members see its events and who’s in it."
+          message="You’ll see its events and members once an organizer lets you in."
         />
       )}
       <ShareLinkSheet
