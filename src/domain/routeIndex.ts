@@ -25,6 +25,9 @@ export interface RouteProjection {
   bearingDeg: number;
 }
 
+// The two directions of one road differ in offset only by rounding.
+const OFFSET_PRECISION_M = 0.01;
+
 /** points must hold at least two positions. */
 export function buildRouteIndex(points: readonly LatLon[]): RouteIndex {
   const distancesM = [0];
@@ -66,47 +69,43 @@ function projectOnSegment({ points, distancesM }: RouteIndex, index: number, pos
   };
 }
 
-/** Calls visitSegment for each segment from firstIndex on that is within radiusM. It returns the radius to continue with. */
-function visitNearbySegments(
-  route: RouteIndex,
-  position: LatLon,
-  { firstIndex, radiusM }: { firstIndex: number; radiusM: number },
-  visitSegment: (projection: RouteProjection) => number,
-): void {
+/** Returns a function that gives the distance from position to the segment at an index. */
+function createOffsetMeasure({ points }: RouteIndex, position: LatLon): (index: number) => number {
   const ruler = createRuler(position[0]);
   const target = toLonLat(position);
-  for (let index = firstIndex; index < route.points.length - 1;) {
-    const offsetM = ruler.pointToSegmentDistance(
-      target,
-      toLonLat(route.points[index]),
-      toLonLat(route.points[index + 1]),
-    );
-    if (offsetM <= radiusM) {
-      radiusM = visitSegment(projectOnSegment(route, index++, position));
-    } else {
-      // The route approaches position by at most one metre per metre, so the segments in between are skipped.
-      index = Math.max(index + 1, findSegmentIndex(route, route.distancesM[index + 1] + offsetM - radiusM));
-    }
-  }
+  return (index) => ruler.pointToSegmentDistance(target, toLonLat(points[index]), toLonLat(points[index + 1]));
 }
 
-/** Returns the projection of position on every segment within radiusM, in route order. */
+/** The route approaches a position by at most one metre per metre, so the next excessOffsetM of it can be skipped. */
+function findNextCandidateIndex(route: RouteIndex, index: number, excessOffsetM: number): number {
+  if (excessOffsetM <= 0) return index + 1;
+  return Math.max(index + 1, findSegmentIndex(route, route.distancesM[index + 1] + excessOffsetM));
+}
+
+/** Returns, in route order, the nearest point of each pass of the route within radiusM of position. */
 export function findProjections(route: RouteIndex, position: LatLon, radiusM: number): RouteProjection[] {
-  const projections: RouteProjection[] = [];
-  visitNearbySegments(route, position, { firstIndex: 0, radiusM }, (projection) => {
-    projections.push(projection);
-    return radiusM;
-  });
-  return projections;
+  const measureOffsetM = createOffsetMeasure(route, position);
+  const offsetsByIndex = new Map<number, number>();
+  for (let index = 0; index < route.points.length - 1;) {
+    const offsetM = measureOffsetM(index);
+    if (offsetM <= radiusM) offsetsByIndex.set(index, offsetM);
+    index = findNextCandidateIndex(route, index, offsetM - radiusM);
+  }
+  const isNearer = (index: number, offsetM: number): boolean =>
+    (offsetsByIndex.get(index) ?? radiusM) < offsetM - OFFSET_PRECISION_M;
+  return [...offsetsByIndex]
+    .filter(([index, offsetM]) => !isNearer(index - 1, offsetM) && !isNearer(index + 1, offsetM))
+    .map(([index]) => projectOnSegment(route, index, position));
 }
 
 /** Returns the nearest point of the route from the segment at fromProgressM onwards. */
 export function findNearestProjection(route: RouteIndex, position: LatLon, fromProgressM: number = 0): RouteProjection {
-  const firstIndex = findSegmentIndex(route, fromProgressM);
-  let nearest = projectOnSegment(route, firstIndex, position);
-  visitNearbySegments(route, position, { firstIndex, radiusM: nearest.offsetM }, (projection) => {
-    if (projection.offsetM < nearest.offsetM) nearest = projection;
-    return nearest.offsetM;
-  });
-  return nearest;
+  const measureOffsetM = createOffsetMeasure(route, position);
+  let nearest = { index: findSegmentIndex(route, fromProgressM), offsetM: Infinity };
+  for (let index = nearest.index; index < route.points.length - 1;) {
+    const offsetM = measureOffsetM(index);
+    if (offsetM < nearest.offsetM) nearest = { index, offsetM };
+    index = findNextCandidateIndex(route, index, offsetM - nearest.offsetM);
+  }
+  return projectOnSegment(route, nearest.index, position);
 }
