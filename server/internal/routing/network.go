@@ -1,17 +1,6 @@
 package routing
 
-import (
-	"slices"
-
-	"camber/server/internal/roadgraph"
-)
-
-const (
-	// A component with less road than minComponentLengthM is a clipped fragment, a turning loop or a village's lanes.
-	minComponentLengthM = 10000
-	// minThroughArcLengthM counts each direction of a road, and admits a lone ring as short as the shortest loop.
-	minThroughArcLengthM = 17000
-)
+import "camber/server/internal/roadgraph"
 
 // throughZone is the zone of through roads, which every search may use.
 const throughZone = noIndex
@@ -41,8 +30,8 @@ type transition struct {
 
 func newNetwork(graph *roadgraph.Graph) *network {
 	n := &network{Graph: graph, arcs: make([]arcWeights, len(graph.Arcs)), edgesByStartNode: graph.GroupByStartNode()}
-	isThrough := n.findThroughEdges()
-	n.isConnected, n.isOnCycle = n.findConnectedEdges(), n.findCycleEdges(isThrough)
+	throughArcs := n.findThroughArcs()
+	isThrough := n.markEdges(throughArcs)
 	n.cellsByNode = labelCells(graph)
 	zonesByNode := n.labelZones(isThrough)
 	for arc, directed := range graph.Arcs {
@@ -68,84 +57,6 @@ func newNetwork(graph *roadgraph.Graph) *network {
 			}
 		}
 	})
+	n.isConnected, n.isOnCycle = n.findConnectedEdges(throughArcs), n.findCycleEdges(isThrough)
 	return n
-}
-
-// findThroughEdges returns the edges that a car can drive and return to without a U-turn or a residential street.
-func (n *network) findThroughEdges() []bool {
-	components := labelComponents(len(n.Arcs), func(add func(int32, link)) {
-		for _, turn := range n.Turns {
-			if !n.GetRoad(n.Arcs[turn.ToArc]).Class.IsLocal() {
-				add(turn.FromArc, link{vertex: turn.ToArc, edgeIndex: noIndex})
-			}
-		}
-	})
-	isInCycle := make([]bool, len(n.Arcs))
-	for _, turn := range n.Turns {
-		isInCycle[turn.FromArc] = isInCycle[turn.FromArc] || components[turn.FromArc] == components[turn.ToArc]
-	}
-	lengthsM := make([]float32, len(n.Arcs))
-	for arc, directed := range n.Arcs {
-		if isInCycle[arc] {
-			lengthsM[components[arc]] += n.Edges[directed.EdgeIndex()].LengthM
-		}
-	}
-	isThrough := make([]bool, len(n.Edges))
-	for arc, directed := range n.Arcs {
-		if lengthsM[components[arc]] >= minThroughArcLengthM {
-			isThrough[directed.EdgeIndex()] = true
-		}
-	}
-	return isThrough
-}
-
-// labelZones groups the residential streets and dead ends that touch each other.
-func (n *network) labelZones(isThrough []bool) []int32 {
-	return n.labelNodes(func(directed roadgraph.DirectedEdge) (int32, bool) { return noIndex, !isThrough[directed.EdgeIndex()] })
-}
-
-func (n *network) findConnectedEdges() []bool {
-	return n.findEdgesInLargeComponents(n.labelNodes(func(directed roadgraph.DirectedEdge) (int32, bool) {
-		return noIndex, n.IsDrivable(directed)
-	}))
-}
-
-func (n *network) findCycleEdges(isThrough []bool) []bool {
-	isOnCycle := n.findEdgesInLargeComponents(n.labelNodes(func(directed roadgraph.DirectedEdge) (int32, bool) {
-		return directed.EdgeIndex(), isThrough[directed.EdgeIndex()]
-	}))
-	for edgeIndex := range isOnCycle {
-		isOnCycle[edgeIndex] = isOnCycle[edgeIndex] && isThrough[edgeIndex]
-	}
-	return isOnCycle
-}
-
-// labelNodes labels the components of the directed edges for which getLink returns a link's edgeIndex and true.
-func (n *network) labelNodes(getLink func(roadgraph.DirectedEdge) (int32, bool)) []int32 {
-	return labelComponents(int(n.NodeCount), func(add func(int32, link)) {
-		for directed := range roadgraph.DirectedEdge(2 * len(n.Edges)) {
-			if edgeIndex, isLinked := getLink(directed); isLinked {
-				add(n.GetStartNode(directed), link{vertex: n.GetEndNode(directed), edgeIndex: edgeIndex})
-			}
-		}
-	})
-}
-
-// findEdgesInLargeComponents counts the largest component as large, whatever its length.
-func (n *network) findEdgesInLargeComponents(componentsByNode []int32) []bool {
-	lengthsM := make([]float32, n.NodeCount)
-	isInside := func(edge roadgraph.Edge) bool {
-		return componentsByNode[edge.Nodes[0]] == componentsByNode[edge.Nodes[1]]
-	}
-	for _, edge := range n.Edges {
-		if isInside(edge) {
-			lengthsM[componentsByNode[edge.Nodes[0]]] += edge.LengthM
-		}
-	}
-	minLengthM := min(minComponentLengthM, slices.Max(lengthsM))
-	isInLargeComponent := make([]bool, len(n.Edges))
-	for edgeIndex, edge := range n.Edges {
-		isInLargeComponent[edgeIndex] = isInside(edge) && lengthsM[componentsByNode[edge.Nodes[0]]] >= minLengthM
-	}
-	return isInLargeComponent
 }

@@ -161,6 +161,16 @@ func TestStartSnapsPastDisconnectedFragment(t *testing.T) {
 	assert.InDelta(t, 12, findFastestRoute(t, roads, getPoint(-1000, 200), destination).DistanceKm, 0.01)
 }
 
+func TestStartSnapsPastRoadThatTurnRestrictionsCutOff(t *testing.T) {
+	roads := newBypassMap("")
+	roads.Restrictions = []osm.Restriction{{
+		FromWayIDs: []int64{approachWayID}, ViaNodeID: roads.GetNodeID(west), ToWayIDs: []int64{directWayID, climbWayID},
+		Tags: roadtest.ParseTags("restriction=no_exit"),
+	}}
+
+	assert.InDelta(t, 11, findFastestRoute(t, roads, start, destination).DistanceKm, 0.01)
+}
+
 func TestPointToPointReportsCauseOfFailure(t *testing.T) {
 	roads := newBypassMap("")
 	deadEnd, farPoint := getPoint(5000, -4000), getPoint(0, 50000)
