@@ -22,8 +22,11 @@ const sessionAgesByDriver: Partial<Record<DriverKey, number[]>> = {
   ken: [13],
 };
 
+// The seed's duration is proportional to the distance driven, so only the shortest routes are used.
+const DRIVEN_ROUTE_COUNT = 4;
+
 const titles = [
-  'Breakfast run',
+  'Clearing my head',
   undefined,
   'Scouting for the club',
   undefined,
@@ -68,7 +71,8 @@ async function seedDriver(
 
 /** Needs the seeded garages and routes. */
 export async function seedDriveSessions({ drivers }: Community): Promise<void> {
-  const lines = (await Promise.all(Object.values(drivers).map(loadRouteLines))).flat();
+  const allLines = (await Promise.all(Object.values(drivers).map(loadRouteLines))).flat();
+  const lines = allLines.sort((first, second) => first.distanceKm - second.distanceKm).slice(0, DRIVEN_ROUTE_COUNT);
   await Promise.all(
     Object.entries(sessionAgesByDriver).map(([key, ages], index) =>
       seedDriver(drivers[key as DriverKey], index, ages, lines),

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { createRuler, fromLonLat, toLonLat, type LatLon } from '@/domain/geometry';
 import type { SessionTags } from '@/domain/track/finishedSession';
 import { getTestApiUrl, type TestAccount } from '@/testing/testAccount';
@@ -30,4 +31,11 @@ export async function driveStraight(app: AppPage, distanceM: number, bearingDeg 
 export async function openSession(app: AppPage, title: string) {
   await app.openTab('Drives');
   await app.page.getByRole('button', { name: title }).first().click();
+}
+
+export async function chooseSessionOption(app: AppPage, name: string) {
+  await app.pressButton('Drive options');
+  // A sheet's content counts as visible before the sheet has opened.
+  await expect(app.getButton(name)).toBeInViewport({ ratio: 1 });
+  await app.pressButton(name);
 }

@@ -2,7 +2,7 @@ import { createCar, getCar } from '@/services/api/cars';
 import { listDriveSessions } from '@/services/api/driveSessions';
 import { purchaseFakePro } from '../../dev/fakeReceipt';
 import type { AppPage } from '../support/appPage';
-import { driveStraight, openSession, uploadLoopSession } from '../support/driveSession';
+import { chooseSessionOption, driveStraight, openSession, uploadLoopSession } from '../support/driveSession';
 import { createTestAccount, expect, test } from '../support/fixtures';
 
 /** The XP of the account as the app has stored it. */
@@ -64,8 +64,7 @@ test('acceptance check 5: a Pro user exports a session as GPX 1.1 into the share
   const app = await openApp(account);
   await openSession(app, title);
 
-  await app.pressButton('Drive options');
-  await app.pressButton('Export GPX');
+  await chooseSessionOption(app, 'Export GPX');
 
   await app.page.waitForFunction(() => window.camberDev.shareSheet.sharedFiles.length > 0);
   const actual = await app.page.evaluate(() => {
@@ -108,8 +107,7 @@ test('acceptance check 12: deleting a session subtracts its XP and its car’s m
   await expect.poll(() => readStoredXp(app)).toBe(remaining.xpEarned + deleted.xpEarned);
   await openSession(app, 'Second run');
 
-  await app.pressButton('Drive options');
-  await app.pressButton('Delete drive');
+  await chooseSessionOption(app, 'Delete drive');
   await app.pressDialogButton('Delete');
 
   await expect(app.getText('First run')).toBeVisible();

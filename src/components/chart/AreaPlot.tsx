@@ -55,6 +55,8 @@ export const AreaPlot = memo(function AreaPlot({ buckets, yTicks, xUnit, color, 
       <VictoryAxis
         {...frame}
         crossAxis={false}
+        orientation="bottom"
+        offsetY={PLOT_PADDING.bottom}
         tickValues={xTicks}
         tickFormat={(tick: number) => (tick === xTicks.at(-1) ? `${tick} ${xUnit}` : String(tick))}
         style={{

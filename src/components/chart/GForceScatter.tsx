@@ -28,7 +28,7 @@ export function GForceScatter({ samples }: { samples: readonly Sample[] }): Reac
 
   return (
     <Card style={styles.card}>
-      <ChartHeading title="G-force" unit="G" />
+      <ChartHeading title="Cornering and braking" unit="G" />
       <View accessible role="img" aria-label={`G-force scatter, up to ${peaks.combinedG.toFixed(2)} G`}>
         <DirectionLabel text="Accelerating" />
         <View style={styles.plotRow}>

@@ -38,9 +38,9 @@ export function DriveLogScreen(): ReactNode {
   };
   const noDrivesMessage: StatusMessageProps = {
     icon: 'speedometer-outline',
-    title: 'No drives yet – tap Record',
+    title: isRecording ? 'Your first drive is under way' : 'No drives yet – tap Record',
     message: 'Every drive you record lands here with its map and graphs, and earns you XP. No signal needed.',
-    action: { label: 'Record a drive', onPress: () => void openRecorder() },
+    action: { label: isRecording ? 'Open the recorder' : 'Record a drive', onPress: () => void openRecorder() },
   };
 
   return (

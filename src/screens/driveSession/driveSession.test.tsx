@@ -6,7 +6,7 @@ import { listOwnRoutes } from '@/services/api/routes';
 import { DRIVE_LOG_QUERY_KEY } from '@/services/sessionSync/sessionSyncService';
 import { getUnreachableUrl } from '@/testing/apiServerProcess';
 import { buildStraightFixes, DRIVE_START_MS } from '@/testing/driveFixes';
-import { fillField, pressButton, renderApp } from '@/testing/renderApp';
+import { fillField, renderApp } from '@/testing/renderApp';
 import { createTestAccount } from '@/testing/testAccount';
 import { createTestGroup } from '@/testing/testGroup';
 import { createFakeDevice, startServices } from '@/testing/testServices';
@@ -21,15 +21,15 @@ it('resumes after a process kill, takes a title in the summary and saves the dri
 
   await renderApp(undefined, device);
   await screen.findByText(/Your 5\.0 km so far are saved/);
-  await pressButton('Resume');
+  fireEvent.press(await screen.findByLabelText('Resume'));
   fireEvent.press(screen.getByTestId('recorderBar'));
 
-  await pressButton('Stop');
+  fireEvent.press(await screen.findByLabelText('Stop'));
   await screen.findByText('Change the car');
-  await pressButton('Name this drive');
+  fireEvent.press(await screen.findByLabelText('Name this drive'));
   await fillField('Title', 'Scouting run');
-  await pressButton('Save');
-  await pressButton('Drive options');
+  fireEvent.press(await screen.findByLabelText('Save'));
+  fireEvent.press(await screen.findByLabelText('Drive options'));
   fireEvent.press(await screen.findByText('Save as a route'));
 
   await screen.findByText('Navigate');
@@ -46,7 +46,7 @@ it('says that Stop also ends sharing in a live drive', async () => {
   await act(() => services.liveDrive.joinDrive(drive, null));
   fireEvent.press(await screen.findByTestId('recorderBar'));
 
-  await pressButton('Stop');
+  fireEvent.press(await screen.findByLabelText('Stop'));
 
   expect(await screen.findByText(/Stopping also ends sharing/)).toBeOnTheScreen();
 });
