@@ -31,7 +31,10 @@ export function moveCamera(
   if ('center' in target) {
     map.easeTo({ ...options, padding, center: target.center, zoom: target.zoom ?? map.getZoom() });
   } else if (map.getContainer().clientHeight > padding.top + padding.bottom) {
-    map.setPadding(padding).fitBounds(target.bounds, { ...options, linear: true });
+    map
+      .resize()
+      .setPadding(padding)
+      .fitBounds(target.bounds, { ...options, linear: true });
   }
 }
 
@@ -92,8 +95,10 @@ export async function loadImages(images: MapRendererProps['images']): Promise<[s
 }
 
 export function addSources(map: MapLibreMap, sources: MapRendererProps['sources']): void {
+  const firstLabelLayerId = map.getLayersOrder().find((id) => map.getLayer(id)?.type === 'symbol');
   for (const { id, features, layers } of sources) {
     map.addSource(id, { type: 'geojson', data: features });
-    for (const layer of layers) map.addLayer(convertLayer(layer, id));
+    for (const layer of layers)
+      map.addLayer(convertLayer(layer, id), layer.type === 'line' ? firstLabelLayerId : undefined);
   }
 }

@@ -10,5 +10,5 @@ export function GradientFill({ name }: { name: 'action' | 'progress' }): ReactNo
 
 /** Darkens a cover so that white text and buttons stay readable on it. */
 export function CoverScrim(): ReactNode {
-  return <LinearGradient colors={gradients.coverScrim} locations={[0, 0.4, 1]} style={StyleSheet.absoluteFill} />;
+  return <LinearGradient colors={gradients.coverScrim} locations={[0, 0.3, 0.62, 1]} style={StyleSheet.absoluteFill} />;
 }

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/theme';
 import { SHEET_HANDLE_HEIGHT, useSheetStyles } from './sheetStyles';
@@ -27,6 +27,7 @@ export function MapSheet({
   const maxHeight = useWindowDimensions().height * maxWindowFraction;
   const collapsedHeight = SHEET_HANDLE_HEIGHT + collapsedContentHeight + bottomInset;
   const [contentHeight, setContentHeight] = useState(0);
+  const [hasHeight, setHasHeight] = useState(true);
   const [snapIndex, setSnapIndex] = useState(1);
   const snapPoints = useMemo(
     () => [collapsedHeight, Math.max(collapsedHeight + 1, Math.min(maxHeight, SHEET_HANDLE_HEIGHT + contentHeight))],
@@ -35,10 +36,10 @@ export function MapSheet({
 
   useEffect(() => onHeightChange(snapPoints[snapIndex]), [onHeightChange, snapPoints, snapIndex]);
 
-  return (
+  const sheet = (
     <BottomSheet
       accessible={false}
-      index={1}
+      index={snapIndex}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
@@ -48,7 +49,6 @@ export function MapSheet({
     >
       <BottomSheetScrollView>
         <View
-          // A screen that is covered by another one can report a height of 0.
           onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setContentHeight(layout.height)}
           style={[styles.content, { paddingBottom: bottomInset + spacing.md }]}
         >
@@ -56,5 +56,14 @@ export function MapSheet({
         </View>
       </BottomSheetScrollView>
     </BottomSheet>
+  );
+  // A covered screen can be laid out with a height of 0, which would collapse the sheet.
+  return (
+    <View
+      onLayout={(event) => setHasHeight(event.nativeEvent.layout.height > 0)}
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      {hasHeight && sheet}
+    </View>
   );
 }

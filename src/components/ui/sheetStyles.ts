@@ -2,6 +2,7 @@ import { createStyleHook, floatingShadow, radii, spacing } from '@/theme';
 
 /** The look of every bottom sheet. */
 export const useSheetStyles = createStyleHook(({ colors }) => ({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radii.sheet,
