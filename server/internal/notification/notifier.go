@@ -15,7 +15,7 @@ import (
 	"camber/server/internal/mail"
 )
 
-// OptOutPathPrefix, followed by a user's opt-out token, is the path of the page that turns notification mail off.
+// OptOutPathPrefix and a user's opt-out token form the path of the page that turns notification mail off.
 const OptOutPathPrefix = "/email-opt-out/"
 
 // Notification is one occurrence to report. Its texts are stored for the recipients, so they must not name a user.

@@ -16,7 +16,7 @@
   <section>
     <h3>Recorded drives</h3>
     <p>While you record or navigate, Camber saves your location, speed, altitude and G-force about once a second, also while your phone is locked. Joining a live drive records it too. Only you see a recorded drive; others see only your totals and XP.</p>
-    <p class="muted">Kept until you delete the drive.</p>
+    <p class="muted">Kept until you delete the drive. Only its id stays, so that a late upload can’t bring it back.</p>
   </section>
   <section>
     <h3>Live drives</h3>
