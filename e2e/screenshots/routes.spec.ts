@@ -123,5 +123,6 @@ test('subscription and Paywall', async ({ openApp }) => {
   await app.page.evaluate(() => window.camberDev.billing.startSubscription());
   await app.pressButton('Restore purchases');
   await expect(app.getText('Active')).toBeVisible();
+  await expect(app.getText('Camber Pro restored')).not.toBeInViewport();
   await captureScreen(app, 'routes/subscription-pro');
 });

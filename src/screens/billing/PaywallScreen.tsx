@@ -28,7 +28,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     if (isPro) resumeAction();
   }, [isPro]);
 
-  const planId = chosenPlanId ?? plansQuery.data?.at(0)?.id;
+  const selectedPlan = plansQuery.data?.find(({ id }) => id === chosenPlanId) ?? plansQuery.data?.at(0);
 
   function renderPlans(plans: BillingPlan[]): ReactNode {
     if (plans.length === 0) {
@@ -42,7 +42,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       );
     }
     return plans.map((plan) => (
-      <PlanOption key={plan.id} plan={plan} isSelected={plan.id === planId} onSelect={() => setChosenPlanId(plan.id)} />
+      <PlanOption
+        key={plan.id}
+        plan={plan}
+        isSelected={plan === selectedPlan}
+        onSelect={() => setChosenPlanId(plan.id)}
+      />
     ));
   }
 
@@ -61,14 +66,19 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         </ScrollView>
         <Column gap="sm" style={[styles.footer, { paddingBottom: bottom }]}>
           <StoreTransactionNotice transaction={transaction} />
-          {planId === undefined ? (
+          {selectedPlan && (
+            <Typography variant="caption" color="neutral" isCentered>
+              {selectedPlan.price} a {selectedPlan.period}, until you cancel
+            </Typography>
+          )}
+          {selectedPlan === undefined ? (
             <Button label="Not now" variant="secondary" isDisabled={plansQuery.isPending} onPress={navigation.goBack} />
           ) : (
             <Button
               label="Continue"
               variant="gradient"
               isLoading={transaction.isPending}
-              onPress={() => transaction.mutate({ type: 'purchase', planId })}
+              onPress={() => transaction.mutate({ type: 'purchase', planId: selectedPlan.id })}
             />
           )}
           <PaywallLinks transaction={transaction} />

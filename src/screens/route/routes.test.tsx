@@ -1,9 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createRoute } from '@/services/api/routes';
 import { buildLiveSocketUrl, startLiveDrive } from '@/services/api/liveDrives';
 import { ApiError } from '@/services/api/client';
 import { unavailableBilling, type BillingService } from '@/services/device/billing';
-import { useAccountStore } from '@/store/account.store';
 import { useLiveDriveStore } from '@/store/liveDrive.store';
 import { pressButton, renderApp } from '@/testing/renderApp';
 import { createTestAccount, type TestAccount } from '@/testing/testAccount';
