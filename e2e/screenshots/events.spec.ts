@@ -5,7 +5,7 @@ import { updateCurrentUser } from '@/services/api/account';
 import { createCar } from '@/services/api/cars';
 import { createComment, setCommentPin } from '@/services/api/eventComments';
 import * as eventsApi from '@/services/api/events';
-import { createRoute } from '@/services/api/routes';
+import { createRoute, updateRoute } from '@/services/api/routes';
 import { createTestEvent, editTestEvent } from '@/testing/testEvent';
 import { createTestGroup } from '@/testing/testGroup';
 import { fetchRegion } from '../../dev/region';
@@ -32,6 +32,7 @@ async function createPlannedEvent(apiUrl: string, accounts: TestAccount[]) {
   const { sampleLoop: geometry } = await fetchRegion(apiUrl);
   const group = await createTestGroup(owner, members, { name: 'Pyrenees Roadsters', privacy: 'public' });
   const route = await createRoute(owner.api, { name: 'Ordino and Beixalís loop', geometry });
+  await updateRoute(owner.api, route.id, { isPublic: true, isStartPublic: true, isEndPublic: true });
   const input = { groupId: group.id, routeId: route.id, lat: geometry[0][0], lon: geometry[0][1] };
   await createTestEvent(members[0], {
     ...input,

@@ -6,17 +6,18 @@ import { joinDetails } from '@/utils/text';
 import { DateTile } from './DateTile';
 import { getStatusPill } from './eventLabels';
 
-/** An event's day, title, meeting time and status in one row. */
-export function EventSummaryRow({ event }: { event: EventSummary }): ReactNode {
-  const statusPill = getStatusPill(event);
+/** An event's day, title and meeting time. The compact form truncates them and adds the status. */
+export function EventSummaryRow({ event, isCompact }: { event: EventSummary; isCompact?: boolean }): ReactNode {
+  const statusPill = isCompact && getStatusPill(event);
+  const lineCount = isCompact ? 1 : 2;
   return (
     <Row gap="md">
       <DateTile event={event} />
       <Column isFlexible>
-        <Typography variant="rowTitle" numberOfLines={1}>
+        <Typography variant="rowTitle" numberOfLines={lineCount}>
           {event.title}
         </Typography>
-        <Typography variant="secondary" color="neutral" numberOfLines={1}>
+        <Typography variant="secondary" color="neutral" numberOfLines={lineCount}>
           {joinDetails(appendZoneLabel(formatEventStart(event, 'D MMM, H:mm'), event), event.meetingPointName)}
         </Typography>
       </Column>

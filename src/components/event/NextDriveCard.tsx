@@ -42,7 +42,7 @@ export function NextDriveCard(): ReactNode {
   const event = openEvents.find(({ rsvpStatus }) => rsvpStatus !== undefined) ?? openEvents[0];
   return (
     <Card onPress={() => navigation.navigate('EventDetail', { eventId: event.id })} style={styles.card}>
-      <EventSummaryRow event={event} />
+      <EventSummaryRow event={event} isCompact />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormScreen, ListRow, Pill, RowGroup, SectionHeader } from '@/components/ui';
+import { ListRow, Pill, RowGroup, SectionHeader } from '@/components/ui';
 import type { Event } from '@/domain/apiTypes';
 import { useUpdateEvent } from '@/hooks/events';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -12,7 +12,7 @@ import { eventSchema } from '@/utils/eventSchemas';
 import { buildEventInput, buildEventValues, mergeEventValues, type EventValues } from '@/utils/eventValues';
 import { formatCount } from '@/utils/text';
 import { AttendeeRow } from '../AttendeeRow';
-import { EventFields } from './EventFields';
+import { EventFormScreen } from './EventFormScreen';
 
 // The form is not virtualized.
 const MAX_ATTENDEE_ROW_COUNT = 50;
@@ -47,8 +47,7 @@ export function ExistingEventForm({ event, onSaved }: { event: Event; onSaved: (
 
   const hiddenCount = event.attendees.length - MAX_ATTENDEE_ROW_COUNT;
   return (
-    <FormScreen title="Edit event" submitLabel="Save changes" submission={submission}>
-      <EventFields form={form} event={event} />
+    <EventFormScreen form={form} submission={submission} event={event}>
       <SectionHeader title={formatCount(event.attendees.length, 'RSVP')} />
       <RowGroup>
         <ListRow
@@ -67,6 +66,6 @@ export function ExistingEventForm({ event, onSaved }: { event: Event; onSaved: (
           <ListRow icon="people-outline" title={`${hiddenCount} more`} subtitle="Listed in the event’s Cars tab" />
         )}
       </RowGroup>
-    </FormScreen>
+    </EventFormScreen>
   );
 }

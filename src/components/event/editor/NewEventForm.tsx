@@ -1,14 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormScreen } from '@/components/ui';
 import type { Event } from '@/domain/apiTypes';
 import { useCreateEvent } from '@/hooks/events';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { eventSchema } from '@/utils/eventSchemas';
 import { buildEventInput, type EventValues } from '@/utils/eventValues';
-import { EventFields } from './EventFields';
+import { EventFormScreen } from './EventFormScreen';
 
 interface NewEventFormProps {
   defaultValues: EventValues;
@@ -24,9 +23,5 @@ export function NewEventForm({ defaultValues, sourceEventId, onCreated }: NewEve
     onCreated(await createEvent.mutateAsync({ ...buildEventInput(values), sourceEventId })),
   );
   useDiscardGuard(form.formState);
-  return (
-    <FormScreen title="New event" submitLabel="Create event" submission={submission}>
-      <EventFields form={form} />
-    </FormScreen>
-  );
+  return <EventFormScreen form={form} submission={submission} />;
 }

@@ -1,19 +1,35 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { CoverField, FormTextField, SectionHeader } from '@/components/ui';
+import { CoverField, FormScreen, FormTextField, SectionHeader } from '@/components/ui';
 import type { Event } from '@/domain/apiTypes';
+import type { FormSubmission } from '@/hooks/useFormSubmit';
 import type { EventValues } from '@/utils/eventValues';
 import { AudienceFields } from './AudienceFields';
 import { MeetingPointFields } from './MeetingPointFields';
 import { RouteField } from './RouteField';
 import { ScheduleFields } from './ScheduleFields';
 
-/** event is undefined for a new event. */
-export function EventFields({ form, event }: { form: UseFormReturn<EventValues>; event?: Event }): ReactNode {
-  const { control } = form;
+interface EventFormScreenProps extends PropsWithChildren {
+  form: UseFormReturn<EventValues>;
+  submission: FormSubmission;
+  /** Undefined for a new event. */
+  event?: Event;
+}
+
+export function EventFormScreen({ form, submission, event, children }: EventFormScreenProps): ReactNode {
+  const {
+    control,
+    formState: { errors },
+  } = form;
+  // A picker cannot take the focus, so its error may be scrolled out of view.
+  const pickerError = errors.meetingPoint ?? errors.meetingTime ?? errors.departureTime;
   const { field: cover } = useController({ control, name: 'coverUrl' });
   return (
-    <>
+    <FormScreen
+      title={event ? 'Edit event' : 'New event'}
+      submitLabel={event ? 'Save changes' : 'Create event'}
+      submission={{ ...submission, errorMessage: submission.errorMessage ?? pickerError?.message }}
+    >
       <CoverField cover={{ id: event?.id ?? '', coverUrl: cover.value }} onChange={cover.onChange} />
       <FormTextField control={control} name="title" label="Title" placeholder="Saturday breakfast run" />
       <MeetingPointFields form={form} isNew={!event} />
@@ -38,6 +54,7 @@ export function EventFields({ form, event }: { form: UseFormReturn<EventValues>;
         placeholder="Pace, fuel, radio channel, what to bring"
         multiline
       />
-    </>
+      {children}
+    </FormScreen>
   );
 }
