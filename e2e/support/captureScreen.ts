@@ -25,6 +25,8 @@ async function waitUntilSettled(page: Page) {
 
 /** Saves the current screen as screenshots/<name>.<light|dark|small>.png. */
 export async function captureScreen({ page }: AppPage, name: string) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   for (const variant of variants) {
     await page.setViewportSize(variant.viewport);
     await page.emulateMedia({ colorScheme: variant.colorScheme });

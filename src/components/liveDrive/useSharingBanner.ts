@@ -35,6 +35,7 @@ export function useSharingBanner(): BannerContent | null {
     useCallback((listener) => container?.addListener('state', listener) ?? (() => undefined), [container]),
     () => container?.isReady() && container.getCurrentRoute()?.name === 'LiveDrive',
   );
-  if (!banner || isDriveOpen) return banner;
+  if (!banner) return null;
+  if (isDriveOpen) return { ...banner, isDark: true };
   return { ...banner, onPress: () => container?.navigate('LiveDrive', { liveDriveId }, { pop: true }) };
 }

@@ -7,6 +7,8 @@ export interface BannerContent {
   icon: IconName;
   tone: Tone;
   message: string;
+  /** Set above a screen that is dark in both themes. */
+  isDark?: boolean;
   onPress?: () => void;
 }
 

@@ -53,7 +53,7 @@ export function AvatarStack({ users, totalCount }: { users: UserSummary[]; total
 
 const useStyles = createStyleHook(({ colors, tones }) => ({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full, overflow: 'hidden' },
-  stack: { paddingLeft: 6 },
-  stackItem: { marginLeft: -spacing.sm, borderWidth: 2, borderColor: colors.surface, borderRadius: radii.full },
+  stack: { paddingLeft: spacing.xs },
+  stackItem: { marginLeft: -6, borderWidth: 2, borderColor: colors.surface, borderRadius: radii.full },
   remainder: { padding: spacing.xs, backgroundColor: tones.primary.tint },
 }));
