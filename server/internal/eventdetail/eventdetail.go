@@ -11,7 +11,7 @@ import (
 	"camber/server/internal/database"
 )
 
-// RouteSheetPathPrefix, followed by an event's route sheet token, is the path of its printable route sheet.
+// RouteSheetPathPrefix precedes an event's route sheet token in the path of its printable route sheet.
 const RouteSheetPathPrefix = "/route-sheet/"
 
 // Viewer decides which private fields an event includes. The zero value is a visitor without an account.

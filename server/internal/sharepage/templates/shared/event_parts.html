@@ -39,5 +39,8 @@
     <li><strong>{{.Route.CurvinessScore}}</strong><span class="muted">Curviness</span></li>
   </ul>
 </div>
+{{range .Route.SeasonalClosures}}
+<p class="card warning">{{or .RoadName "A road on this route"}} closes seasonally{{with .Period}} ({{.}}){{end}}.</p>
+{{end}}
 {{end}}
 {{end}}
