@@ -85,7 +85,9 @@ test('an owner’s screens', async ({ openApp }) => {
   await app.pressButton('More options');
   await app.pressButton('Edit group');
   await app.page.getByRole('radio', { name: 'Public' }).click();
-  await captureWithText(app, /^Anyone will see/, 'editor');
+  await captureScreen(app, 'groups/editor');
+  await app.pressButton('Save changes');
+  await captureWithText(app, /^Anyone will see/, 'editor-privacy-change');
 });
 
 test('inbox and blocked drivers', async ({ openApp }) => {
@@ -138,5 +140,5 @@ test('empty, loading, error and offline states', async ({ openApp }) => {
   await captureScreen(app, 'groups/leaderboard-loading');
   await app.pressButton('Back');
   await app.setOffline(true);
-  await captureWithText(app, /offline/i, 'detail-offline');
+  await captureWithText(app, 'No connection', 'detail-offline');
 });

@@ -88,7 +88,7 @@ test('an owner creates and shares a group, manages its members, hands it over an
   expect(await getGroup(successor.api, groupId)).toMatchObject({ ownerId: successor.user.id, memberCount: 1 });
 });
 
-test('an owner declines a request, renames the group and deletes it', async ({ openApp }) => {
+test('an owner declines a request, edits the group and deletes it', async ({ openApp }) => {
   const [owner, requester] = await createTestAccounts('Alex Morgan', 'Ken Ito');
   const group = await createTestGroup(owner);
   await joinGroup(requester.api, group.id);
@@ -101,7 +101,10 @@ test('an owner declines a request, renames the group and deletes it', async ({ o
   await app.pressButton('More options');
   await app.pressButton('Edit group');
   await app.fillField('Name', 'Dawn Patrol');
+  await app.page.getByRole('radio', { name: 'Public' }).click();
   await app.pressButton('Save changes');
+  await app.pressDialogButton('Make public');
+  await expect(app.getText('Public group · 1 member')).toBeVisible();
   await expect(app.getText('Dawn Patrol')).toBeVisible();
   await app.pressButton('More options');
   await app.pressButton('Delete group');

@@ -8,7 +8,8 @@ import { useGroup, useSaveGroup } from '@/hooks/groups';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { ScreenProps } from '@/navigation/types';
-import { groupSchema } from '@/utils/groupSchemas';
+import { requestConfirmation } from '@/services/feedback';
+import { groupSchema, type GroupValues } from '@/utils/groupSchemas';
 
 const privacyOptions: RadioOption<GroupPrivacy>[] = [
   {
@@ -25,6 +26,14 @@ const privacyChangeMessages: Record<GroupPrivacy, string> = {
   public: 'Anyone will see the members and new events. Existing events stay visible only to today’s members.',
   private: 'Today’s members stay. The group leaves Discover, and only members will see its events.',
 };
+
+function confirmPrivacyChange({ name, privacy }: GroupValues): Promise<boolean> {
+  return requestConfirmation({
+    title: `Make ${name} ${privacy}?`,
+    message: privacyChangeMessages[privacy],
+    confirmLabel: `Make ${privacy}`,
+  });
+}
 
 export function GroupEditorScreen({ navigation, route }: ScreenProps<'GroupEditor'>): ReactNode {
   if (route.params) return <ExistingGroupEditor groupId={route.params.groupId} onSaved={() => navigation.goBack()} />;
@@ -47,7 +56,11 @@ function GroupEditor({ group, onSaved }: { group?: Group; onSaved: (group: Group
   const { field: coverField } = useController({ control, name: 'coverUrl' });
   const { field: privacyField } = useController({ control, name: 'privacy' });
   const coverErrorMessage = form.formState.errors.coverUrl?.message;
-  const submission = useFormSubmit(form, async (values) => onSaved(await saveGroup.mutateAsync(values)));
+  const submission = useFormSubmit(form, async (values) => {
+    const isPrivacyChanged = group !== undefined && values.privacy !== group.privacy;
+    if (isPrivacyChanged && !(await confirmPrivacyChange(values))) return;
+    onSaved(await saveGroup.mutateAsync(values));
+  });
   useDiscardGuard(form.formState);
 
   return (
@@ -78,9 +91,6 @@ function GroupEditor({ group, onSaved }: { group?: Group; onSaved: (group: Group
         value={privacyField.value}
         onChange={privacyField.onChange}
       />
-      {group && privacyField.value !== privacy && (
-        <Notice tone="warning" message={privacyChangeMessages[privacyField.value]} />
-      )}
     </FormScreen>
   );
 }
