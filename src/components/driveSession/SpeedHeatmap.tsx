@@ -11,23 +11,25 @@ import { measureSpeed } from '@/utils/units';
 import { ChartHeading } from '../chart/ChartHeading';
 
 const MIN_BAND_WIDTH_KMH = 5;
+// The scale starts above the slowest sections, because parking would otherwise take up most of it.
+const MIN_SPEED_QUANTILE = 0.05;
 
 interface Heatmap {
   lines: MapLine[];
   bounds: BoundingBox;
-  /** The lowest speed of each of speedBandColors. */
+  /** The lowest speed of each of speedBandColors. The first band also holds everything slower. */
   bandStartsKmh: number[];
 }
 
 function buildHeatmap(track: readonly TrackPoint[]): Heatmap | null {
   const sections = buildSpeedSections(track);
   if (sections.length === 0) return null;
-  const speedsKmh = sections.map(({ speedKmh }) => speedKmh);
-  const minSpeedKmh = Math.min(...speedsKmh);
+  const speedsKmh = sections.map(({ speedKmh }) => speedKmh).sort((first, second) => first - second);
+  const minSpeedKmh = speedsKmh[Math.floor(speedsKmh.length * MIN_SPEED_QUANTILE)];
   const bandWidthKmh = Math.max(MIN_BAND_WIDTH_KMH, (Math.max(...speedsKmh) - minSpeedKmh) / speedBandColors.length);
   const lines = sections.map(({ points, speedKmh }, index) => {
     const bandIndex = Math.min(speedBandColors.length - 1, Math.floor((speedKmh - minSpeedKmh) / bandWidthKmh));
-    return { id: `section-${index}`, points, color: speedBandColors[bandIndex] };
+    return { id: `section-${index}`, points, color: speedBandColors[Math.max(0, bandIndex)] };
   });
   return {
     lines,
@@ -49,7 +51,9 @@ export function SpeedHeatmap({ track }: { track: readonly TrackPoint[] }): React
           <View key={index} style={styles.band}>
             <View style={[styles.swatch, { backgroundColor: speedBandColors[index] }]} />
             <Typography variant="caption" color="neutral" isCentered>
-              {measureSpeed(speedKmh, unit).value}+
+              {index === 0
+                ? `<${measureSpeed(heatmap.bandStartsKmh[1], unit).value}`
+                : `${measureSpeed(speedKmh, unit).value}+`}
             </Typography>
           </View>
         ))}

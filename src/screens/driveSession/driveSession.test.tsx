@@ -26,7 +26,7 @@ it('resumes after a process kill, takes a title in the summary and saves the dri
 
   fireEvent.press(await screen.findByLabelText('Stop'));
   await screen.findByText('Change the car');
-  fireEvent.press(await screen.findByLabelText('Name this drive'));
+  fireEvent.press(await screen.findByText('Name this drive'));
   await fillField('Title', 'Scouting run');
   fireEvent.press(await screen.findByLabelText('Save'));
   fireEvent.press(await screen.findByLabelText('Drive options'));

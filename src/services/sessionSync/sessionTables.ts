@@ -30,10 +30,12 @@ export async function readLocalSamples(
   sessionId: string,
   stride: number = 1,
 ): Promise<Sample[]> {
-  const rows = await database.readRows<{ content: string }>(
-    `SELECT content FROM session_samples
-     WHERE session_id = ? AND (sequence % ? = 0 OR content ->> 'isSegmentStart') ORDER BY sequence`,
+  // One JSON text crosses the native boundary and is parsed faster than a row for each sample.
+  const [{ elements }] = await database.readRows<{ elements: string | null }>(
+    `SELECT group_concat(content) AS elements FROM (
+       SELECT content FROM session_samples
+       WHERE session_id = ? AND (sequence % ? = 0 OR content ->> 'isSegmentStart') ORDER BY sequence)`,
     [sessionId, stride],
   );
-  return rows.map(({ content }) => JSON.parse(content) as Sample);
+  return JSON.parse(`[${elements ?? ''}]`) as Sample[];
 }
