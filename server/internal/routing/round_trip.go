@@ -16,7 +16,7 @@ const (
 	loopTreeLengthShare      = 0.6
 
 	minAttemptCount = 8
-	maxAttemptCount = 32
+	maxAttemptCount = 48
 
 	// An outbound leg ends at the best of outboundSampleCount random arcs.
 	outboundSampleCount = 16
