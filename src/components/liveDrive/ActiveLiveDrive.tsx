@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, IconButton, Row } from '@/components/ui';
+import { MuteButton } from '@/components/guidance/MuteButton';
+import { Button, Column, IconButton, Row } from '@/components/ui';
 import type { Participant } from '@/domain/apiTypes';
 import { canManageDrive, type Participation } from '@/domain/liveDrive/participation';
 import { useLiveDriveStore } from '@/store/liveDrive.store';
@@ -11,6 +12,7 @@ import { ConvoySheet } from './ConvoySheet';
 import { LeaveSheet } from './LeaveSheet';
 import { LiveDriveTopBar } from './LiveDriveTopBar';
 import { ParticipantOptionsSheet } from './ParticipantOptionsSheet';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 const ESTIMATED_SHEET_HEIGHT = 260;
 
@@ -23,6 +25,7 @@ export function ActiveLiveDrive({ drive }: { drive: Participation['drive'] }): R
   const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
   const [openSheet, setOpenSheet] = useState<'leave' | 'participant' | null>(null);
   const [selectedParticipant, setSelectedParticipant] = useState<Participant | null>(null);
+  const isCompact = useIsCompactLayout();
   const isFollowingViewer = cameraMode.type === 'followViewer';
   const sheetProps = { drive, canManage, onClose: () => setOpenSheet(null) };
 
@@ -36,6 +39,21 @@ export function ActiveLiveDrive({ drive }: { drive: Participation['drive'] }): R
     setOpenSheet('participant');
   }
 
+  const leaveButton = (
+    <Button
+      size="driving"
+      variant="secondary"
+      icon="exit-outline"
+      label="Leave"
+      onPress={() => setOpenSheet('leave')}
+    />
+  );
+  const compactControls = (
+    <Row gap="sm" style={styles.compactControls}>
+      <Column isFlexible>{leaveButton}</Column>
+      <MuteButton />
+    </Row>
+  );
   return (
     <>
       <ConvoyMap
@@ -53,17 +71,12 @@ export function ActiveLiveDrive({ drive }: { drive: Participation['drive'] }): R
           color={isFollowingViewer ? 'text' : 'primary'}
           onPress={() => changeCameraMode({ type: isFollowingViewer ? 'fitAll' : 'followViewer' })}
         />
-        <Button
-          size="driving"
-          variant="secondary"
-          icon="exit-outline"
-          label="Leave"
-          onPress={() => setOpenSheet('leave')}
-        />
+        {!isCompact && leaveButton}
       </Row>
       <LiveDriveTopBar onTurnCardHeightChange={setTurnCardHeight} />
       <ConvoySheet
         collapsedHeight={sheetHeight}
+        controls={isCompact && compactControls}
         onCollapsedHeightChange={setSheetHeight}
         onCenterCar={(userId) => changeCameraMode({ type: 'followCar', userId })}
         onOpenOptions={openOptions}
@@ -80,4 +93,7 @@ export function ActiveLiveDrive({ drive }: { drive: Participation['drive'] }): R
   );
 }
 
-const styles = StyleSheet.create({ controls: { position: 'absolute', right: spacing.md } });
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', right: spacing.md },
+  compactControls: { paddingHorizontal: spacing.lg },
+});

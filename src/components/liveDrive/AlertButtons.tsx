@@ -6,12 +6,14 @@ import { useServices } from '@/hooks/useServices';
 import { playSelectionHaptic } from '@/services/feedback';
 import { createStyleHook, radii, sizes, spacing } from '@/theme';
 import { alertStyles } from './alertStyles';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 const driverAlertTypes: DriverAlertType[] = ['wait', 'hazard', 'help'];
 
 export const AlertButtons = memo(function AlertButtons({ canRegroup }: { canRegroup: boolean }): ReactNode {
   const styles = useStyles();
   const { liveDrive } = useServices();
+  const isCompact = useIsCompactLayout();
   const alertTypes: DriverAlertType[] = canRegroup ? ['regroup', ...driverAlertTypes] : driverAlertTypes;
 
   function raiseAlert(type: DriverAlertType): void {
@@ -27,7 +29,12 @@ export const AlertButtons = memo(function AlertButtons({ canRegroup }: { canRegr
         return (
           <Touchable key={type} aria-label={title} onPress={() => raiseAlert(type)} style={styles.button}>
             <Icon name={icon} color={color} size={22} />
-            <Typography variant={canRegroup ? 'label' : 'button'} color={color} isCentered maxFontSizeMultiplier={1.3}>
+            <Typography
+              variant={canRegroup || isCompact ? 'label' : 'button'}
+              color={color}
+              isCentered
+              maxFontSizeMultiplier={1.3}
+            >
               {type === 'regroup' ? 'Regroup' : title}
             </Typography>
           </Touchable>

@@ -9,6 +9,7 @@ import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { useServices } from '@/hooks/useServices';
 import { sizes } from '@/theme';
 import { buildNextStopNotice, buildOfflineNotice, buildProblemNotice, type ConvoyNoticeContent } from './convoyNotices';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 const hiddenNotices: Record<'onTheWay' | 'paused', ConvoyNoticeContent> = {
   onTheWay: { tone: 'primary', icon: 'eye-off-outline', title: 'You’re hidden', message: 'Others see “On the way”' },
@@ -20,6 +21,7 @@ export function ConvoyNotice({ convoy, cars }: { convoy: Convoy; cars: ConvoyCar
   const { participation, nowMs } = convoy;
   const { liveDrive } = useServices();
   const unit = useDistanceUnit();
+  const isCompact = useIsCompactLayout();
   const admit = useAdmitParticipant(participation.drive.id);
   const { status } = participation.sharing;
   const requester = listAdmissionRequests(participation).at(0)?.user;
@@ -46,7 +48,7 @@ export function ConvoyNotice({ convoy, cars }: { convoy: Convoy; cars: ConvoyCar
       />
     );
   }
-  const notice = problemNotice ?? buildNextStopNotice(participation, cars, unit);
+  const notice = problemNotice ?? (isCompact ? undefined : buildNextStopNotice(participation, cars, unit));
   return notice ? <Notice {...notice} /> : null;
 }
 

@@ -1,7 +1,7 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SectionHeader, SHEET_HANDLE_HEIGHT, useSheetStyles } from '@/components/ui';
 import type { Participant } from '@/domain/apiTypes';
@@ -15,18 +15,18 @@ import { ConvoyDetails } from './ConvoyDetails';
 import { ConvoyHeader } from './ConvoyHeader';
 import { ConvoyNotice } from './ConvoyNotice';
 import { ConvoyRail } from './ConvoyRail';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface ConvoySheetProps {
   collapsedHeight: number;
+  /** Shown above the list of cars. */
+  controls: ReactNode;
   onCollapsedHeightChange: (height: number) => void;
   onCenterCar: (userId: string) => void;
   onOpenOptions: (participant: Participant) => void;
 }
 
 type ConvoyRow = { key: string; title: string } | { key: string; car: ConvoyCar; carAhead: ConvoyCar | undefined };
-
-// On a shorter window the map needs the rail's space.
-const MIN_RAIL_WINDOW_HEIGHT = 640;
 
 function buildRows({ participation, cars }: Convoy, sections: ConvoySection[]): ConvoyRow[] {
   const requests = listAdmissionRequests(participation);
@@ -48,6 +48,7 @@ function buildRows({ participation, cars }: Convoy, sections: ConvoySection[]): 
 /** Shows the viewer's run group and the alert buttons. Dragged up, it lists everyone who can see the viewer. */
 export function ConvoySheet({
   collapsedHeight,
+  controls,
   onCollapsedHeightChange,
   onCenterCar,
   onOpenOptions,
@@ -55,7 +56,7 @@ export function ConvoySheet({
   const convoy = useConvoy();
   const sheetStyles = useSheetStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.sm;
-  const windowHeight = useWindowDimensions().height;
+  const isCompact = useIsCompactLayout();
   const ScrollComponent = useBottomSheetScrollableCreator();
   const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<FlashListRef<ConvoyRow>>(null);
@@ -115,22 +116,25 @@ export function ConvoySheet({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
-          <View
-            // A screen that is covered by another one can report a height of 0.
-            onLayout={({ nativeEvent: { layout } }) =>
-              layout.height > 0 && onCollapsedHeightChange(SHEET_HANDLE_HEIGHT + layout.height)
-            }
-            style={[sheetStyles.content, { paddingBottom }]}
-          >
-            <ConvoyHeader
-              participation={participation}
-              section={viewerSection}
-              onPress={() => moveSheet(snapIndex.current === 1 ? 0 : 1)}
-            />
-            {windowHeight >= MIN_RAIL_WINDOW_HEIGHT && <ConvoyRail cars={viewerSection.cars} />}
-            <ConvoyNotice convoy={convoy} cars={viewerSection.cars} />
-            <AlertButtons canRegroup={canLead(participation)} />
-          </View>
+          <>
+            <View
+              // A screen that is covered by another one can report a height of 0.
+              onLayout={({ nativeEvent: { layout } }) =>
+                layout.height > 0 && onCollapsedHeightChange(SHEET_HANDLE_HEIGHT + layout.height)
+              }
+              style={[sheetStyles.content, { paddingBottom }]}
+            >
+              <ConvoyHeader
+                participation={participation}
+                section={viewerSection}
+                onPress={() => moveSheet(snapIndex.current === 1 ? 0 : 1)}
+              />
+              {!isCompact && <ConvoyRail cars={viewerSection.cars} />}
+              <ConvoyNotice convoy={convoy} cars={viewerSection.cars} />
+              <AlertButtons canRegroup={canLead(participation)} />
+            </View>
+            {controls}
+          </>
         }
         ListFooterComponent={<ConvoyDetails participation={participation} cars={viewerSection.cars} />}
       />

@@ -11,6 +11,7 @@ import { useGuidanceStore } from '@/store/guidance.store';
 import { useLiveDriveStore } from '@/store/liveDrive.store';
 import { sizes, spacing } from '@/theme';
 import { AlertCard } from './AlertCard';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 /** Another driver's call for help outranks newer alerts. */
 function selectAlert(participation: Participation): ActiveAlert | undefined {
@@ -25,12 +26,13 @@ export function LiveDriveTopBar({
   onTurnCardHeightChange: (height: number) => void;
 }): ReactNode {
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const hasGuidance = useGuidanceStore(({ guidance }) => guidance !== null);
   const alert = useLiveDriveStore(useShallow(({ participation }) => participation && selectAlert(participation)));
   return (
     <Column gap="sm" style={styles.bar}>
       <View onLayout={({ nativeEvent }) => onTurnCardHeightChange(nativeEvent.layout.height)}>
-        <TurnCard />
+        {!(alert && isCompact) && <TurnCard />}
       </View>
       {alert ? (
         <AlertCard alert={alert} />
@@ -43,7 +45,7 @@ export function LiveDriveTopBar({
             size={sizes.drivingTarget}
             onPress={() => navigation.goBack()}
           />
-          {hasGuidance && <MuteButton />}
+          {hasGuidance && !isCompact && <MuteButton />}
         </Row>
       )}
     </Column>

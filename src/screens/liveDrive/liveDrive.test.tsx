@@ -123,10 +123,9 @@ it('renders only the map and the convoy sheet for a position frame of 100 cars',
   const userIds = Array.from({ length: 100 }, (_, index) => `Driver${index}`);
   for (const userId of userIds) server.addParticipant(userId);
   await joinFakeDrive(server);
-  const listElements = (root = screen.UNSAFE_root) =>
-    root.findAll(({ type }: { type: unknown }) => typeof type === 'string');
+  const listElements = (root = screen.UNSAFE_root) => root.findAll(({ type }) => typeof type === 'string');
   // An element gets a new props object whenever the component that owns it renders.
-  const propsBefore = new Set(listElements().map(({ props }: { props: object }) => props));
+  const propsBefore = new Set(listElements().map(({ props }) => props));
 
   for (const userId of userIds) server.recordPosition(userId, { lat: 42.5, lon: 1.5, speedKmh: 50 });
   act(() => server.flushFrames());
@@ -134,7 +133,7 @@ it('renders only the map and the convoy sheet for a position frame of 100 cars',
   const expectedElements = new Set(
     [ConvoyMap, ConvoySheet].flatMap((type) => listElements(screen.UNSAFE_root.findByType(type))),
   );
-  const otherElements = listElements().filter((element: object) => !expectedElements.has(element));
-  expect(otherElements.filter(({ props }: { props: object }) => !propsBefore.has(props)).length).toBe(0);
+  const otherElements = listElements().filter((element) => !expectedElements.has(element));
+  expect(otherElements.filter(({ props }) => !propsBefore.has(props)).length).toBe(0);
   expect(listVehicleTitles()).toHaveLength(100);
 });
