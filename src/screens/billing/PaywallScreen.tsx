@@ -6,7 +6,17 @@ import { PaywallLinks } from '@/components/billing/PaywallLinks';
 import { PlanOption } from '@/components/billing/PlanOption';
 import { ProBenefits } from '@/components/billing/ProBenefits';
 import { StoreTransactionNotice } from '@/components/billing/StoreTransactionNotice';
-import { Button, Column, IconButton, LightStatusBar, Notice, QueryView, Screen, SkeletonCards } from '@/components/ui';
+import {
+  Button,
+  Column,
+  IconButton,
+  LightStatusBar,
+  Notice,
+  QueryView,
+  Screen,
+  SkeletonCards,
+  Typography,
+} from '@/components/ui';
 import { useBillingPlans, useStoreTransaction } from '@/hooks/billing';
 import { useCloseWithResult } from '@/hooks/screenResult';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
