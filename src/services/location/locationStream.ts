@@ -17,6 +17,7 @@ export class LocationStream {
   private readonly consumers: LocationConsumer[] = [];
   private readonly enqueueDelivery = createSerialQueue();
   private readonly enqueueUpdate = createSerialQueue();
+  private pendingFixes: LocationFix[] = [];
   private lastTimestampMs = 0;
 
   constructor(private readonly provider: LocationProvider) {}
@@ -34,18 +35,15 @@ export class LocationStream {
     );
   }
 
-  /** The platform's callbacks can overlap and repeat fixes, so delivery is serialized and deduplicated. */
+  /**
+   * The platform's callbacks can overlap and repeat fixes, so delivery is serialized and deduplicated.
+   * Fixes that arrive during a slow delivery form one batch, so no backlog builds up.
+   */
   dispatchFixes(fixes: readonly LocationFix[]): Promise<void> {
+    this.pendingFixes = this.pendingFixes.concat(fixes);
     return this.enqueueDelivery(async () => {
-      const newFixes = this.takeNewFixes(fixes);
-      if (newFixes.length === 0) return;
-      for (const consumer of this.consumers) {
-        try {
-          if (consumer.needsFixes()) await consumer.handleFixes(newFixes);
-        } catch (error) {
-          logError('handle location fixes')(error);
-        }
-      }
+      const newFixes = this.takeNewFixes(this.pendingFixes.splice(0));
+      if (newFixes.length > 0) await Promise.all(this.consumers.map((consumer) => deliverFixes(consumer, newFixes)));
     });
   }
 
@@ -58,5 +56,13 @@ export class LocationStream {
       newFixes.push(fix);
     }
     return newFixes;
+  }
+}
+
+async function deliverFixes(consumer: LocationConsumer, fixes: LocationFix[]): Promise<void> {
+  try {
+    if (consumer.needsFixes()) await consumer.handleFixes(fixes);
+  } catch (error) {
+    logError('handle location fixes')(error);
   }
 }
