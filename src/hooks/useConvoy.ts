@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { listConvoyCars, type ConvoyCar } from '@/domain/liveDrive/convoy';
 import type { Participation } from '@/domain/liveDrive/participation';
 import { useLiveDriveStore } from '@/store/liveDrive.store';
@@ -14,12 +15,25 @@ export interface Convoy {
 const AGE_INTERVAL_MS = 1000;
 const IDLE_INTERVAL_MS = 60 * 60_000;
 
-/** Renders its component for every position frame, so only maps and the convoy sheet use it. A covered screen is not updated. */
-export function useConvoy(): Convoy | null {
+function listDiscreteValues(participation: Participation): unknown[] {
+  const { plan, participants, alerts, unsentAlerts, clearedAlertIds, connectedAtMs, sharing } = participation;
+  return [plan, participants, alerts, unsentAlerts, clearedAlertIds, connectedAtMs, sharing.status];
+}
+
+/**
+ * Renders a focused screen's component once a second, and at once for any change other than a position.
+ * With followsPositions, which maps need, it also renders for every position.
+ */
+export function useConvoy({ followsPositions = false } = {}): Convoy | null {
   const isFocused = useIsFocused();
-  const liveParticipation = useLiveDriveStore((state) => (isFocused ? state.participation : undefined));
-  const participation = liveParticipation ?? useLiveDriveStore.getState().participation;
-  const tickMs = useNow(liveParticipation ? AGE_INTERVAL_MS : IDLE_INTERVAL_MS);
+  const renderTriggers = useLiveDriveStore(
+    useShallow((state) => {
+      if (!isFocused || !state.participation) return [];
+      return followsPositions ? [state.participation] : listDiscreteValues(state.participation);
+    }),
+  );
+  const tickMs = useNow(renderTriggers.length > 0 ? AGE_INTERVAL_MS : IDLE_INTERVAL_MS);
+  const { participation } = useLiveDriveStore.getState();
   return useMemo(() => {
     if (!participation) return null;
     const nowMs = Math.max(tickMs, participation.lastFrameAtMs);

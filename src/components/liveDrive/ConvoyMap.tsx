@@ -40,7 +40,7 @@ function buildHazardMarkers(participation: Participation): MapMarker[] {
 }
 
 export function ConvoyMap({ cameraMode, cameraRevision, insets, onCameraModeChange }: ConvoyMapProps): ReactNode {
-  const convoy = useConvoy();
+  const convoy = useConvoy({ followsPositions: true });
   const vehicles = useConvoyVehicles(convoy);
   const plan = convoy?.participation.plan;
   const lines = useMemo(() => (plan?.route ? [{ id: 'route', points: plan.route.geometry, width: 6 }] : []), [plan]);

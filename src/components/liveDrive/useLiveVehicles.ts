@@ -45,5 +45,5 @@ export function useConvoyVehicles(convoy: Convoy | null): MapVehicle[] {
 
 /** Returns the other cars of the user's live drive. Its component renders for every position frame. */
 export function useLiveVehicles(): MapVehicle[] {
-  return useConvoyVehicles(useConvoy());
+  return useConvoyVehicles(useConvoy({ followsPositions: true }));
 }

@@ -27,18 +27,20 @@ function estimateReappearanceM(coverageGaps: CoverageGap[], route: RoutePosition
   return (gapEndsM.length > 0 ? Math.min(...gapEndsM) : route.routeProgressM) + COVERAGE_EDGE_TOLERANCE_M;
 }
 
-/** Returns the cars on the route, front first. A car moves up only when it is clearly past the one before it. */
+/** Returns the cars on the route, front first. A ranked car moves up only when it is clearly past the one before it. */
 export function updateRoadOrder({ plan, positions, roadOrder, coverageGaps }: Participation, nowMs: number): string[] {
-  const cars: { userId: string; overtakeProgressM: number }[] = [];
+  const cars: { userId: string; progressM: number; overtakeProgressM: number }[] = [];
   for (const userId of new Set([...roadOrder, ...Object.keys(positions)])) {
     const position = positions[userId];
     const progressM = estimateProgressM(plan, position, nowMs);
     if (!position?.route || progressM === null) continue;
     let index = cars.length;
-    while (index > 0 && progressM > cars[index - 1].overtakeProgressM) index--;
+    const thresholdName = roadOrder.includes(userId) ? 'overtakeProgressM' : 'progressM';
+    while (index > 0 && progressM > cars[index - 1][thresholdName]) index--;
     const isCurrent = nowMs - position.timeMs <= MAX_CURRENT_POSITION_AGE_MS;
     cars.splice(index, 0, {
       userId,
+      progressM,
       overtakeProgressM: isCurrent
         ? progressM + OVERTAKE_MARGIN_M
         : estimateReappearanceM(coverageGaps, position.route),

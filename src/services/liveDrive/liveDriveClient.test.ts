@@ -122,6 +122,24 @@ describe('positions', () => {
     expect(server.receivedFrames).toMatchObject([{ type: 'join' }]);
   });
 
+  it('ranks a joining car by its progress, also just ahead of a silent car', () => {
+    const { server, tom, advanceSeconds, listCars } = startDrive();
+    const routeProgressM = tom.progressM + 200;
+    tom.driver.setSignal(false);
+    advanceSeconds(30);
+
+    server.addParticipant('Mia');
+    server.recordPosition('Mia', {
+      lat: 42,
+      lon: 1,
+      speedKmh: 50,
+      route: { routeVersion: 1, routeProgressM, isOffRoute: false },
+    });
+    server.flushFrames();
+
+    expect(listCars().map(({ participant }) => participant.user.id)).toEqual(['Alex', 'Mia', 'Tom']);
+  });
+
   it('gives a direct distance for a car on another version of the route', () => {
     const { observeTom } = startDrive({ ...plan, routeVersion: 2 });
 
