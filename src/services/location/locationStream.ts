@@ -9,21 +9,23 @@ export interface LocationConsumer {
   handleFixes(fixes: LocationFix[]): Promise<void> | void;
 }
 
+type FixDelivery = (fixes: LocationFix[]) => Promise<void>;
+
 // A fix this much older than the previous one means that the clock was set back, not that it was delivered late.
 const CLOCK_CHANGE_THRESHOLD_MS = 60_000;
 
 /** Feeds the single background location task to the recorder, guidance and the live connection. */
 export class LocationStream {
   private readonly consumers: LocationConsumer[] = [];
-  private readonly enqueueDelivery = createSerialQueue();
+  private readonly deliveries: FixDelivery[] = [];
   private readonly enqueueUpdate = createSerialQueue();
-  private pendingFixes: LocationFix[] = [];
   private lastTimestampMs = 0;
 
   constructor(private readonly provider: LocationProvider) {}
 
   addConsumer(consumer: LocationConsumer): void {
     this.consumers.push(consumer);
+    this.deliveries.push(createDelivery(consumer));
   }
 
   /** Starts or stops the task. Call it whenever a consumer's needsFixes changes. */
@@ -35,16 +37,10 @@ export class LocationStream {
     );
   }
 
-  /**
-   * The platform's callbacks can overlap and repeat fixes, so delivery is serialized and deduplicated.
-   * Fixes that arrive during a slow delivery form one batch, so no backlog builds up.
-   */
-  dispatchFixes(fixes: readonly LocationFix[]): Promise<void> {
-    this.pendingFixes = this.pendingFixes.concat(fixes);
-    return this.enqueueDelivery(async () => {
-      const newFixes = this.takeNewFixes(this.pendingFixes.splice(0));
-      if (newFixes.length > 0) await Promise.all(this.consumers.map((consumer) => deliverFixes(consumer, newFixes)));
-    });
+  /** The platform's callbacks can overlap and repeat fixes, so delivery is serialized and deduplicated. */
+  async dispatchFixes(fixes: readonly LocationFix[]): Promise<void> {
+    const newFixes = this.takeNewFixes(fixes);
+    await Promise.all(this.deliveries.map((deliverFixes) => deliverFixes(newFixes)));
   }
 
   private takeNewFixes(fixes: readonly LocationFix[]): LocationFix[] {
@@ -59,10 +55,18 @@ export class LocationStream {
   }
 }
 
-async function deliverFixes(consumer: LocationConsumer, fixes: LocationFix[]): Promise<void> {
-  try {
-    if (consumer.needsFixes()) await consumer.handleFixes(fixes);
-  } catch (error) {
-    logError('handle location fixes')(error);
+/** Each consumer has its own queue, so that sharing never waits for storage. Fixes that wait form one batch. */
+function createDelivery(consumer: LocationConsumer): FixDelivery {
+  const enqueue = createSerialQueue();
+  let pendingFixes: LocationFix[] = [];
+
+  async function deliverPendingFixes(): Promise<void> {
+    const fixes = pendingFixes.splice(0);
+    if (fixes.length > 0 && consumer.needsFixes()) await consumer.handleFixes(fixes);
   }
+
+  return (fixes) => {
+    pendingFixes = pendingFixes.concat(fixes);
+    return enqueue(deliverPendingFixes).catch(logError('handle location fixes'));
+  };
 }
