@@ -18,6 +18,8 @@ const (
 	lakeRadiusM     = 620
 	forestCount     = 360
 	roadStepM       = 30
+	// A wider swing makes a road cross itself.
+	maxRoadSwingRad = 1.55
 )
 
 var (
@@ -101,7 +103,7 @@ func (g *generator) addVillage(settlement village, isTown bool) {
 func (g *generator) addRoad(from, to village, tags osm.Tags) {
 	const minPassClimbM = 220
 	ruggedness := g.terrain.getRuggedness(from.point.Interpolate(to.point, 0.5))
-	line := g.newMeander(from.point, to.point, 0.7+1.7*ruggedness*g.random.Float64())
+	line := g.newMeander(from.point, to.point, min(maxRoadSwingRad, 0.7+1.7*ruggedness*g.random.Float64()))
 	g.AddWay(tags, line)
 	midpoint := line[len(line)/2]
 	fromM, _ := g.terrain.GetElevationM(from.point)
