@@ -51,6 +51,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     minHeight: sizes.drivingTarget,
     alignItems: 'center',
     gap: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,

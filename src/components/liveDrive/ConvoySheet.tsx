@@ -61,7 +61,7 @@ export function ConvoySheet({
   const sheetRef = useRef<BottomSheet>(null);
   const listRef = useRef<FlashListRef<ConvoyRow>>(null);
   const snapIndex = useRef(0);
-  const snapPoints = useMemo(() => [collapsedHeight, '94%'], [collapsedHeight]);
+  const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
   if (!convoy) return null;
 
   const { participation, nowMs } = convoy;

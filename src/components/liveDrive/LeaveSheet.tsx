@@ -35,7 +35,7 @@ export function LeaveSheet({ drive, canManage, isOpen, onClose }: LeaveSheetProp
       isOpen={isOpen}
       onClose={onClose}
       title={`Leave “${drive.title}”?`}
-      subtitle="You stop sharing your location. Your own recording goes on."
+      subtitle="Sharing stops. Your recording goes on."
     >
       <Button size="driving" icon="exit-outline" label="Leave drive" onPress={leaveDrive} />
       {canManage && (

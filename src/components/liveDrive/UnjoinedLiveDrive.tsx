@@ -22,26 +22,13 @@ export function UnjoinedLiveDrive({ drive }: { drive: LiveDrive }): ReactNode {
 function EndedDrive({ drive }: { drive: LiveDrive }): ReactNode {
   const isRecording = useRecorderStore(({ recording }) => recording !== null);
   const openRecorder = useOpenRecorder();
+  const footer = isRecording && (
+    <Button icon="radio-button-on" label="Open your recording" onPress={() => void openRecorder()} />
+  );
   return (
-    <ScrollScreen title={drive.title}>
-      <StatusMessage
-        icon="flag"
-        tone="success"
-        title="This drive has ended"
-        message="Nobody in it can see your location any more."
-      />
+    <ScrollScreen title={drive.title} footer={footer}>
+      <StatusMessage icon="flag" tone="success" title="This drive has ended" message="Location sharing is off." />
       {drive.eventId !== undefined && <LiveDriveSummaryCard eventId={drive.eventId} />}
-      {isRecording && (
-        <RowGroup>
-          <ListRow
-            icon="radio-button-on"
-            tone="error"
-            title="You’re still recording"
-            subtitle="Stop it to save the drive to your log"
-            onPress={() => void openRecorder()}
-          />
-        </RowGroup>
-      )}
     </ScrollScreen>
   );
 }
