@@ -7,12 +7,12 @@ import (
 	"strconv"
 	"strings"
 
+	"camber/server/internal/geo"
 	"camber/server/internal/osm"
 	"camber/server/internal/roadgraph"
 )
 
 const (
-	kmPerMile     = 1.609344
 	urbanSpeedKmh = 50
 	minSpeedKmh   = 5
 )
@@ -104,7 +104,7 @@ func limitSpeedKmh(speedKmh float64, maxSpeed string) float64 {
 	case err != nil || limit < minSpeedKmh:
 		return speedKmh
 	case isMph:
-		return min(speedKmh, float64(limit)*kmPerMile)
+		return min(speedKmh, float64(limit)*geo.KmPerMile)
 	default:
 		return min(speedKmh, float64(limit))
 	}

@@ -10,6 +10,7 @@ import (
 	"camber/server/internal/apperror"
 	"camber/server/internal/database"
 	"camber/server/internal/eventdetail"
+	"camber/server/internal/geo"
 )
 
 // eventView is the input of event.html and the templates in event_parts.html.
@@ -89,7 +90,7 @@ func (p *pages) loadEventView(ctx context.Context, event database.Event) (eventV
 // FormatDistance returns distanceKm like "40.2 km" or "25.0 mi".
 func (v eventView) FormatDistance(distanceKm float64) string {
 	if v.unit == string(apimodel.DistanceUnitMi) {
-		return numberPrinter.Sprintf("%.1f mi", distanceKm/kilometresPerMile)
+		return numberPrinter.Sprintf("%.1f mi", distanceKm/geo.KmPerMile)
 	}
 	return numberPrinter.Sprintf("%.1f km", distanceKm)
 }

@@ -10,10 +10,9 @@ import (
 	"camber/server/internal/apimodel"
 	"camber/server/internal/apperror"
 	"camber/server/internal/database"
+	"camber/server/internal/geo"
 	"camber/server/internal/xp"
 )
-
-const kilometresPerMile = 1.609344
 
 // The app's member colours, in its order.
 var avatarColors = []string{"#0E67C7", "#8E24AA", "#C2410C", "#00796B", "#C62F35", "#4F46E5"}
@@ -114,7 +113,7 @@ func buildUserView(user database.User) userView {
 // formatWholeDistance returns distanceKm as a rounded number of unit, without the unit's name.
 func formatWholeDistance(distanceKm float64, unit string) string {
 	if unit == string(apimodel.DistanceUnitMi) {
-		return numberPrinter.Sprintf("%.0f", distanceKm/kilometresPerMile)
+		return numberPrinter.Sprintf("%.0f", distanceKm/geo.KmPerMile)
 	}
 	return numberPrinter.Sprintf("%.0f", distanceKm)
 }

@@ -1,10 +1,13 @@
 package xp
 
-import "math"
+import (
+	"math"
+
+	"camber/server/internal/geo"
+)
 
 const (
 	xpPerMile            = 10
-	kmPerMile            = 1.609344
 	minEarningDistanceKm = 1
 )
 
@@ -13,5 +16,5 @@ func CalculateForDistance(distanceKm float64) int {
 	if distanceKm < minEarningDistanceKm {
 		return 0
 	}
-	return int(math.Round(distanceKm * xpPerMile / kmPerMile))
+	return int(math.Round(distanceKm * xpPerMile / geo.KmPerMile))
 }
