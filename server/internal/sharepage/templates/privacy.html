@@ -30,12 +30,12 @@
   </section>
   <section>
     <h3>Groups and events</h3>
-    <p>Your memberships, events, RSVPs, check-ins and comments. In a private group only its members see them. A public group and its events are open to everyone. Organizers also see whether your phone has an event’s latest details and whether you’ve seen a change.</p>
-    <p class="muted">Kept until you remove them or delete your account. If an organizer removes you, Camber remembers that until they let you back in.</p>
+    <p>Your memberships, events, RSVPs, check-ins and comments. In a private group only its members see them. A public group and its events are open to everyone, and an event without a group to anyone with its link. An organizer can share a route sheet, which shows the names and cars in each run group to anyone with its link. Organizers also see whether your phone has an event’s latest details and whether you’ve seen a change.</p>
+    <p class="muted">Kept until you remove them or delete your account. An event can be cancelled, but it stays for its group or attendees, even after you delete your account. If an organizer removes you, Camber remembers that until they let you back in.</p>
   </section>
   <section>
     <h3>Your phone number</h3>
-    <p>Optional in an RSVP. Only the organizers named on the form see it.</p>
+    <p>Optional in an RSVP. Only the organizers named on the form see it. Their phones keep it for use without signal, and drop it when the app next opens a day or more after the event.</p>
     <p class="muted">Deleted 48 hours after the event.</p>
   </section>
   <section>
