@@ -12,6 +12,7 @@ import (
 	"camber/server/internal/apperror"
 	"camber/server/internal/database"
 	"camber/server/internal/eventdetail"
+	"camber/server/internal/geo"
 	"camber/server/internal/media"
 	"camber/server/internal/timezone"
 	"camber/server/internal/usertext"
@@ -39,6 +40,7 @@ func (s *Service) applyInput(ctx context.Context, queries *database.Queries, use
 	if err := applyCarLimit(ctx, queries, event, input.CarLimit); err != nil {
 		return err
 	}
+	formerPoint := geo.Point{event.Lat, event.Lon}
 	hasMoved := applyMeetingPoint(event, input)
 	switch {
 	case input.RouteID != nil:
@@ -46,7 +48,7 @@ func (s *Service) applyInput(ctx context.Context, queries *database.Queries, use
 	case input.IsRouteRemoved:
 		return removeRoute(ctx, queries, event)
 	case hasMoved:
-		return refreshRoute(ctx, queries, userID, event)
+		return refreshRoute(ctx, queries, userID, event, formerPoint)
 	}
 	return nil
 }

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"camber/server/internal/apimodel"
 	"camber/server/internal/apperror"
 	"camber/server/internal/database"
 	"camber/server/internal/eventdetail"
@@ -15,22 +16,27 @@ import (
 	"camber/server/internal/routeline"
 )
 
-// attachRoute stores a trimmed copy of routeID for event, and keeps the stops that lie on it.
+// attachRoute stores a trimmed copy of routeID for event.
 func attachRoute(ctx context.Context, queries *database.Queries, userID uuid.UUID, event *database.Event, routeID uuid.UUID) error {
 	line, err := routeline.LoadForEvent(ctx, queries, userID, routeID, geo.Point{event.Lat, event.Lon})
 	if err != nil {
 		return err
 	}
+	return saveRouteCopy(ctx, queries, event, &routeID, line)
+}
+
+// saveRouteCopy stores line for event, and keeps the stops that lie on it.
+func saveRouteCopy(ctx context.Context, queries *database.Queries, event *database.Event, sourceRouteID *uuid.UUID, line apimodel.RouteLine) error {
 	previous, err := eventdetail.LoadItinerary(ctx, queries, *event)
 	if err != nil {
 		return err
 	}
 	encodedLine, err := json.Marshal(line)
 	if err != nil {
-		return fmt.Errorf("encode route %s: %w", routeID, err)
+		return fmt.Errorf("encode route of event %s: %w", event.ID, err)
 	}
 	err = queries.SaveEventRoute(ctx, database.SaveEventRouteParams{
-		EventID: event.ID, SourceRouteID: &routeID, Line: encodedLine, DistanceKm: line.DistanceKm,
+		EventID: event.ID, SourceRouteID: sourceRouteID, Line: encodedLine, DistanceKm: line.DistanceKm,
 	})
 	if err != nil {
 		return fmt.Errorf("save route of event %s: %w", event.ID, err)
@@ -43,18 +49,23 @@ func attachRoute(ctx context.Context, queries *database.Queries, userID uuid.UUI
 	return saveStops(ctx, queries, event.ID, measuredLine, projectStops(previous.Stops, measuredLine))
 }
 
-// refreshRoute copies the source route again, because its trimming depends on the meeting point. The copy stays as it
-// is if the source is deleted or private to another user.
-func refreshRoute(ctx context.Context, queries *database.Queries, userID uuid.UUID, event *database.Event) error {
+// refreshRoute trims the route for a meeting point that has moved from formerPoint. It uses the existing copy if the
+// source route is deleted or private to another user.
+func refreshRoute(ctx context.Context, queries *database.Queries, userID uuid.UUID, event *database.Event, formerPoint geo.Point) error {
 	itinerary, err := eventdetail.LoadItinerary(ctx, queries, *event)
-	if err != nil || itinerary.SourceRouteID == nil {
+	if err != nil || itinerary.Route == nil {
 		return err
 	}
-	err = attachRoute(ctx, queries, userID, event, *itinerary.SourceRouteID)
-	if apperror.HasKind(err, apperror.NotFound) {
-		return nil
+	if itinerary.SourceRouteID != nil {
+		if err := attachRoute(ctx, queries, userID, event, *itinerary.SourceRouteID); !apperror.HasKind(err, apperror.NotFound) {
+			return err
+		}
 	}
-	return err
+	line, err := routeline.TrimFormerMeetingPoint(*itinerary.Route, formerPoint, geo.Point{event.Lat, event.Lon})
+	if err != nil {
+		return err
+	}
+	return saveRouteCopy(ctx, queries, event, itinerary.SourceRouteID, line)
 }
 
 func removeRoute(ctx context.Context, queries *database.Queries, event *database.Event) error {

@@ -47,6 +47,19 @@ func TestMovingMeetingPointTrimsRouteStartAndKeepsStopPositions(t *testing.T) {
 	assert.InDelta(t, expectedStop.Lat, event.Stops[0].Lat, 1e-5)
 }
 
+func TestMovingMeetingPointTrimsCopyOfDeletedRoute(t *testing.T) {
+	t.Parallel()
+	fixture := newEventFixture(t)
+	original := fixture.attachRoute(t, meetingPoint)
+	fixture.creator.Send(t, http.MethodDelete, "/routes/"+original.RouteID.String(), nil).RequireSuccess(t)
+
+	actual := fixture.updateEvent(t, func(input *apimodel.EventInput) { input.Lon += 0.05 }).Route.Geometry
+
+	assert.Greater(t, actual[0].DistanceM(meetingPoint), 499.0)
+	expectedEnd := original.Route.Geometry[len(original.Route.Geometry)-1]
+	assert.Less(t, actual[len(actual)-1].DistanceM(expectedEnd), 1.0)
+}
+
 func TestNewRouteDropsStopsThatAreNotOnIt(t *testing.T) {
 	t.Parallel()
 	fixture := newEventFixture(t)
