@@ -1495,6 +1495,10 @@ components:
       type: object
       required: [title, startsAt, timeZone, lat, lon]
       properties:
+        requestId:
+          type: string
+          format: uuid
+          description: A creation that repeats this id updates the first one's event. Its last byte selects the default cover.
         title: {type: string, maxLength: 80}
         description: {type: string, maxLength: 2000, x-go-type-skip-optional-pointer: true}
         coverUrl: {$ref: '#/components/schemas/MediaUrl'}
@@ -1795,6 +1799,10 @@ components:
       type: object
       required: [name, privacy]
       properties:
+        requestId:
+          type: string
+          format: uuid
+          description: A creation that repeats this id updates the first one's group. Its last byte selects the default cover.
         name: {$ref: '#/components/schemas/GroupName'}
         description: {$ref: '#/components/schemas/GroupDescription'}
         privacy: {$ref: '#/components/schemas/GroupPrivacy'}
@@ -2087,7 +2095,7 @@ components:
       required: [url]
       properties:
         url: {$ref: '#/components/schemas/MediaUrl'}
-    ReportTargetType: {type: string, enum: [user, group, route, comment]}
+    ReportTargetType: {type: string, enum: [user, group, event, route, comment]}
     ReportReason: {type: string, enum: [spam, harassment, dangerous_driving, inappropriate_content, other]}
     ReportInput:
       type: object
@@ -2117,6 +2125,7 @@ components:
         - event_changed
         - event_cancelled
         - waitlist_promoted
+        - attendee_removed
         - announcement
         - live_drive_started
     Notification:

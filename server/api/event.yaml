@@ -316,6 +316,10 @@ components:
       type: object
       required: [title, startsAt, timeZone, lat, lon]
       properties:
+        requestId:
+          type: string
+          format: uuid
+          description: A creation that repeats this id updates the first one's event. Its last byte selects the default cover.
         title: { type: string, maxLength: 80 }
         description: { type: string, maxLength: 2000, x-go-type-skip-optional-pointer: true }
         coverUrl: { $ref: '#/components/schemas/MediaUrl' }

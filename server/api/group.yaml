@@ -178,6 +178,10 @@ components:
       type: object
       required: [name, privacy]
       properties:
+        requestId:
+          type: string
+          format: uuid
+          description: A creation that repeats this id updates the first one's group. Its last byte selects the default cover.
         name: { $ref: '#/components/schemas/GroupName' }
         description: { $ref: '#/components/schemas/GroupDescription' }
         privacy: { $ref: '#/components/schemas/GroupPrivacy' }

@@ -42,7 +42,7 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
-    ReportTargetType: { type: string, enum: [user, group, route, comment] }
+    ReportTargetType: { type: string, enum: [user, group, event, route, comment] }
     ReportReason: { type: string, enum: [spam, harassment, dangerous_driving, inappropriate_content, other] }
     ReportInput:
       type: object

@@ -55,6 +55,7 @@ components:
         - event_changed
         - event_cancelled
         - waitlist_promoted
+        - attendee_removed
         - announcement
         - live_drive_started
     Notification:

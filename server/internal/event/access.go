@@ -76,19 +76,6 @@ func newMembershipRequiredError(groupID uuid.UUID) error {
 	return apperror.New(apperror.Forbidden, "event_membership_required", "the caller is not an active member of group %s", groupID)
 }
 
-// lockActiveMembership fails unless userID is an active member of groupID, and delays the member's removal until the
-// transaction ends.
-func lockActiveMembership(ctx context.Context, queries *database.Queries, groupID, userID uuid.UUID) error {
-	status, err := queries.LockMembershipForEvent(ctx, database.LockMembershipForEventParams{GroupID: groupID, UserID: userID})
-	if err != nil && !database.IsNoRows(err) {
-		return fmt.Errorf("lock membership in group %s: %w", groupID, err)
-	}
-	if status != "active" {
-		return newMembershipRequiredError(groupID)
-	}
-	return nil
-}
-
 func checkNotCancelled(event database.Event) error {
 	if event.CancelledAt != nil {
 		return apperror.New(apperror.Conflict, "event_cancelled", "event %s is cancelled", event.ID)

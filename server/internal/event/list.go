@@ -9,8 +9,8 @@ import (
 	"github.com/google/uuid"
 
 	"camber/server/internal/apimodel"
-	"camber/server/internal/apperror"
 	"camber/server/internal/database"
+	"camber/server/internal/groupaccess"
 	"camber/server/internal/pagination"
 )
 
@@ -59,12 +59,12 @@ func (s *Service) ListEvents(ctx context.Context, userID uuid.UUID, params apimo
 
 // ListGroupEvents returns a page of the upcoming events of groupID.
 func (s *Service) ListGroupEvents(ctx context.Context, userID, groupID uuid.UUID, cursor *string) (apimodel.EventPage, error) {
-	isAllowed, err := s.db.CanListGroupEvents(ctx, database.CanListGroupEventsParams{GroupID: groupID, UserID: userID})
+	viewer, err := groupaccess.Load(ctx, s.db.Queries, groupID, userID)
 	if err != nil {
-		return apimodel.EventPage{}, fmt.Errorf("check access to group %s: %w", groupID, err)
+		return apimodel.EventPage{}, err
 	}
-	if !isAllowed {
-		return apimodel.EventPage{}, apperror.NewNotFound("events of group", groupID)
+	if err := viewer.CheckViewer(); err != nil {
+		return apimodel.EventPage{}, err
 	}
 	key, err := pagination.DecodeCursor(cursor, eventSortKey{})
 	if err != nil {

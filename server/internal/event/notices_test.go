@@ -66,6 +66,27 @@ func TestPromotionIsMailed(t *testing.T) {
 	assert.Equal(t, "You’re in: Breakfast Run", fixture.receiveOnlyMail(t).Subject)
 }
 
+func TestRemovedAttendeeIsNotifiedOnce(t *testing.T) {
+	t.Parallel()
+	fixture := newEventFixture(t)
+
+	for range 2 {
+		fixture.creator.Send(t, http.MethodDelete, fixture.path+"/attendees/"+fixture.attendee.UserID.String(), nil).RequireSuccess(t)
+	}
+
+	assert.Len(t, listNotifications(t, fixture.attendee, apimodel.NotificationKindAttendeeRemoved), 1)
+	assert.Equal(t, "CANCELLED", getCalendarProperty(t, fixture.receiveOnlyMail(t), ics.ComponentPropertyStatus))
+}
+
+func TestCancellingOwnRSVPSendsNoRemovalNotice(t *testing.T) {
+	t.Parallel()
+	fixture := newEventFixture(t)
+
+	fixture.attendee.CancelRSVP(t, fixture.eventID)
+
+	assert.Empty(t, listNotifications(t, fixture.attendee, apimodel.NotificationKindAttendeeRemoved))
+}
+
 func TestCalendarAttachmentKeepsUIDAndRaisesSequence(t *testing.T) {
 	t.Parallel()
 	fixture := newEventFixture(t)

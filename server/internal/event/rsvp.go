@@ -13,6 +13,7 @@ import (
 	"camber/server/internal/broadcast"
 	"camber/server/internal/database"
 	"camber/server/internal/eventdetail"
+	"camber/server/internal/groupaccess"
 	"camber/server/internal/rsvp"
 )
 
@@ -23,7 +24,6 @@ const maxRSVPCount = 1000
 func (s *Service) SaveRSVP(ctx context.Context, userID, eventID uuid.UUID, input apimodel.RsvpInput) (apimodel.Rsvp, error) {
 	var attendees []apimodel.Rsvp
 	err := s.db.RunTransaction(ctx, func(queries *database.Queries) error {
-		// The membership is locked before the event, in the same order as when a member is removed.
 		if err := s.joinEventGroup(ctx, queries, userID, eventID); err != nil {
 			return err
 		}
@@ -56,23 +56,31 @@ func (s *Service) CancelRSVP(ctx context.Context, callerID, eventID, attendeeID 
 		if err := s.checkNotEnded(access.event); err != nil {
 			return err
 		}
+		if callerID != attendeeID {
+			if err := s.notices.SendRemoval(ctx, queries, access.event, attendeeID); err != nil {
+				return err
+			}
+		}
 		return s.canceller.Cancel(ctx, queries, access.event, attendeeID)
 	})
 }
 
+// joinEventGroup locks the event's group, if any, and fails unless userID is or can become its member.
 func (s *Service) joinEventGroup(ctx context.Context, queries *database.Queries, userID, eventID uuid.UUID) error {
 	access, err := getAccess(ctx, queries, userID, eventID)
 	if err != nil || access.event.GroupID == nil {
 		return err
 	}
 	groupID := *access.event.GroupID
-	if access.membershipRequirement == apimodel.MembershipRequirementJoin {
-		err := queries.JoinGroupByRSVP(ctx, database.JoinGroupByRSVPParams{GroupID: groupID, UserID: userID, JoinedAt: s.clock.Now()})
-		if err != nil {
-			return fmt.Errorf("join group %s: %w", groupID, err)
-		}
+	caller, err := groupaccess.Lock(ctx, queries, groupID, userID)
+	if err != nil || caller.IsMember() {
+		return err
 	}
-	return lockActiveMembership(ctx, queries, groupID, userID)
+	if caller.IsApprovalRequired() {
+		return newMembershipRequiredError(groupID)
+	}
+	_, err = groupaccess.ActivateMembership(ctx, queries, caller.Membership, s.clock.Now())
+	return err
 }
 
 func (s *Service) upsertRSVP(ctx context.Context, queries *database.Queries, event database.Event, userID uuid.UUID, input apimodel.RsvpInput) error {

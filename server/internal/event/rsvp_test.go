@@ -19,10 +19,7 @@ func TestConcurrentRSVPsFillCapacityAndOneCancellationPromotesOne(t *testing.T) 
 	server := apitest.NewServer(t)
 	creator := server.SignUp(t, "Creator")
 	event := creator.CreateEvent(t, setCarLimit(25))
-	drivers := make([]*apitest.Client, 40)
-	for index := range drivers {
-		drivers[index] = server.SignUp(t, fmt.Sprintf("Driver %d", index))
-	}
+	drivers := signUpDrivers(t, server, 40)
 
 	rsvps := make([]apimodel.Rsvp, len(drivers))
 	var waitGroup sync.WaitGroup
@@ -84,6 +81,18 @@ func TestRSVPJoinsPublicGroup(t *testing.T) {
 	assert.Len(t, apitest.Decode[apimodel.GroupPage](t, group.NonMember.Get(t, "/me/groups")).Items, 1)
 }
 
+func TestRSVPAdmitsRequesterOnceGroupIsPublic(t *testing.T) {
+	t.Parallel()
+	group := apitest.NewServer(t).NewGroupFixture(t, apimodel.GroupPrivacyPrivate)
+	group.Owner.UpdateGroup(t, group.GroupID, apimodel.GroupPatch{Privacy: new(apimodel.GroupPrivacyPublic)})
+	event := group.Owner.CreateEvent(t, setGroup(group.GroupID))
+	require.Equal(t, apimodel.MembershipRequirementJoin, group.Pending.GetEvent(t, event.ID).MembershipRequirement)
+
+	group.Pending.RSVP(t, event.ID)
+
+	assert.Equal(t, apimodel.MembershipStatusActive, group.Pending.GetGroup(t, group.GroupID).Membership.Status)
+}
+
 func TestRSVPRejectsAnotherUsersCar(t *testing.T) {
 	t.Parallel()
 	fixture := newEventFixture(t)
@@ -111,4 +120,31 @@ func TestCancelledEventPromotesNobody(t *testing.T) {
 	fixture.creator.CancelRSVP(t, fixture.eventID)
 
 	assert.Equal(t, apimodel.RsvpStatusWaitlisted, fixture.getAttendeeRSVP(t).Status)
+}
+
+func TestConcurrentRSVPsAllJoinPublicGroup(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	owner := server.SignUp(t, "Owner")
+	groupID := owner.CreateGroup(t, apimodel.GroupPrivacyPublic)
+	event := owner.CreateEvent(t, setGroup(groupID))
+	drivers := signUpDrivers(t, server, 12)
+
+	var waitGroup sync.WaitGroup
+	for _, driver := range drivers {
+		waitGroup.Go(func() { driver.Send(t, http.MethodPut, getEventPath(event.ID)+"/rsvp", apimodel.RsvpInput{}) })
+	}
+	waitGroup.Wait()
+
+	assert.Equal(t, 13, owner.GetEvent(t, event.ID).GoingCount)
+	assert.Equal(t, 13, *owner.GetGroup(t, groupID).MemberCount)
+}
+
+func signUpDrivers(t *testing.T, server *apitest.Server, driverCount int) []*apitest.Client {
+	t.Helper()
+	drivers := make([]*apitest.Client, driverCount)
+	for index := range drivers {
+		drivers[index] = server.SignUp(t, fmt.Sprintf("Driver %d", index))
+	}
+	return drivers
 }

@@ -4,6 +4,7 @@ package eventnotice
 import (
 	"context"
 	"fmt"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -30,6 +31,7 @@ var mailSubjectPrefixesByKind = map[apimodel.NotificationKind]string{
 	apimodel.NotificationKindEventChanged:     "Changed",
 	apimodel.NotificationKindEventCancelled:   "Cancelled",
 	apimodel.NotificationKindWaitlistPromoted: "You’re in",
+	apimodel.NotificationKindAttendeeRemoved:  "RSVP cancelled",
 }
 
 // Sender sends the notifications about events, in the transaction of the queries that it is given.
@@ -88,6 +90,19 @@ func (s *Sender) SendCancellation(ctx context.Context, queries *database.Queries
 func (s *Sender) SendPromotion(ctx context.Context, queries *database.Queries, event database.Event, userIDs []uuid.UUID) error {
 	return s.send(ctx, queries, event, notification.Notification{
 		Kind: apimodel.NotificationKindWaitlistPromoted, RecipientIDs: userIDs, Detail: "A place opened up, and it’s yours.",
+	})
+}
+
+// SendRemoval notifies attendeeID that an organizer cancels their RSVP, which the caller has not yet deleted.
+func (s *Sender) SendRemoval(ctx context.Context, queries *database.Queries, event database.Event, attendeeID uuid.UUID) error {
+	attendeeIDs, err := queries.ListAttendeeIDs(ctx, event.ID)
+	if err != nil || !slices.Contains(attendeeIDs, attendeeID) {
+		return err
+	}
+	// The attachment must cancel the entry in this attendee's calendar.
+	event.CancelledAt = new(s.clock.Now())
+	return s.send(ctx, queries, event, notification.Notification{
+		Kind: apimodel.NotificationKindAttendeeRemoved, RecipientIDs: []uuid.UUID{attendeeID}, Detail: "An organizer cancelled your RSVP.",
 	})
 }
 

@@ -14,23 +14,25 @@ import (
 	"camber/server/internal/groupaccess"
 	"camber/server/internal/media"
 	"camber/server/internal/notification"
+	"camber/server/internal/requestid"
 	"camber/server/internal/usertext"
 )
 
-// CreateGroup creates a group that ownerID owns.
+// CreateGroup creates a group that ownerID owns. A repeated input.RequestID updates that group.
 func (s *Service) CreateGroup(ctx context.Context, ownerID uuid.UUID, input apimodel.GroupInput) (apimodel.Group, error) {
 	patch := apimodel.GroupPatch{Name: &input.Name, Description: input.Description, Privacy: &input.Privacy}
+	patch.CoverURL.SetNull()
 	if input.CoverURL != nil {
 		patch.CoverURL.Set(*input.CoverURL)
 	}
-	var group database.Group
+	group := database.Group{ID: requestid.DeriveRowID(ownerID, input.RequestID)}
 	err := s.db.RunTransaction(ctx, func(queries *database.Queries) error {
 		err := applyPatch(ctx, queries, ownerID, &group, patch)
 		if err != nil {
 			return err
 		}
-		group.ID, err = queries.CreateGroup(ctx, database.CreateGroupParams{
-			Name: group.Name, Description: group.Description, SearchText: group.SearchText, Privacy: group.Privacy,
+		err = queries.CreateGroup(ctx, database.CreateGroupParams{
+			ID: group.ID, Name: group.Name, Description: group.Description, SearchText: group.SearchText, Privacy: group.Privacy,
 			CoverURL: group.CoverURL, CreatedAt: s.clock.Now(),
 		})
 		if err != nil {
@@ -41,6 +43,9 @@ func (s *Service) CreateGroup(ctx context.Context, ownerID uuid.UUID, input apim
 		})
 		return err
 	})
+	if database.ViolatesConstraint(err, "groups_pkey") {
+		return s.UpdateGroup(ctx, ownerID, group.ID, patch)
+	}
 	if err != nil {
 		return apimodel.Group{}, err
 	}

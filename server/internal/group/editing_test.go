@@ -5,6 +5,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
 
@@ -21,6 +22,19 @@ func TestCreatorOwnsNewGroup(t *testing.T) {
 	assert.Equal(t, &user.UserID, actual.OwnerID)
 	assert.Equal(t, apimodel.MemberRoleOwner, actual.Membership.Role)
 	assert.Equal(t, new(1), actual.MemberCount)
+}
+
+func TestRepeatedCreationUpdatesFirstGroup(t *testing.T) {
+	t.Parallel()
+	owner := apitest.NewServer(t).SignUp(t, "Owner")
+	input := apimodel.GroupInput{RequestID: new(uuid.New()), Name: "Night Owls", Privacy: apimodel.GroupPrivacyPublic}
+	expectedID := apitest.Decode[apimodel.Group](t, owner.Send(t, http.MethodPost, "/groups", input)).ID
+	input.Privacy = apimodel.GroupPrivacyPrivate
+
+	actual := apitest.Decode[apimodel.Group](t, owner.Send(t, http.MethodPost, "/groups", input))
+
+	assert.Equal(t, expectedID, actual.ID)
+	assert.Equal(t, apimodel.GroupPrivacyPrivate, actual.Privacy)
 }
 
 func TestCreateGroupNamesInvalidField(t *testing.T) {

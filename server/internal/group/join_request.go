@@ -27,7 +27,7 @@ func (s *Service) JoinGroup(ctx context.Context, userID, groupID uuid.UUID) (api
 		case caller.IsApprovalRequired():
 			membership, err = s.createRequest(ctx, queries, caller)
 		default:
-			membership, err = s.activateMembership(ctx, queries, caller.Membership)
+			membership, err = groupaccess.ActivateMembership(ctx, queries, caller.Membership, s.clock.Now())
 		}
 		return err
 	})
@@ -48,7 +48,7 @@ func (s *Service) ApproveRequest(ctx context.Context, callerID, groupID, targetI
 		if !target.IsPending() {
 			return errNoJoinRequest
 		}
-		if membership, err = s.activateMembership(ctx, queries, target.Membership); err != nil {
+		if membership, err = groupaccess.ActivateMembership(ctx, queries, target.Membership, s.clock.Now()); err != nil {
 			return err
 		}
 		return s.notifyMember(ctx, queries, target, apimodel.NotificationKindJoinApproved, &notification.Mail{
@@ -81,13 +81,6 @@ func (s *Service) createRequest(ctx context.Context, queries *database.Queries, 
 	return s.saveStatus(ctx, queries, caller.Membership, groupaccess.StatusPending)
 }
 
-func (s *Service) activateMembership(ctx context.Context, queries *database.Queries, membership database.Membership) (database.Membership, error) {
-	if err := deleteRequestNotifications(ctx, queries, membership); err != nil {
-		return database.Membership{}, err
-	}
-	return s.saveStatus(ctx, queries, membership, groupaccess.StatusActive)
-}
-
 func (s *Service) declineRequest(ctx context.Context, queries *database.Queries, caller, target groupaccess.Access) error {
 	if err := caller.CheckOrganizer(); err != nil {
 		return err
@@ -103,7 +96,7 @@ func (s *Service) declineRequest(ctx context.Context, queries *database.Queries,
 
 // deleteRequest restores the state before the request, so a removed member still needs approval.
 func (s *Service) deleteRequest(ctx context.Context, queries *database.Queries, request database.Membership) error {
-	if err := deleteRequestNotifications(ctx, queries, request); err != nil {
+	if err := groupaccess.DeleteRequestNotifications(ctx, queries, request); err != nil {
 		return err
 	}
 	if request.WasRemoved {
@@ -111,11 +104,4 @@ func (s *Service) deleteRequest(ctx context.Context, queries *database.Queries, 
 		return err
 	}
 	return queries.DeleteMembership(ctx, database.DeleteMembershipParams{GroupID: request.GroupID, UserID: request.UserID})
-}
-
-// deleteRequestNotifications removes a request that needs no further answer from the organizers' inboxes.
-func deleteRequestNotifications(ctx context.Context, queries *database.Queries, request database.Membership) error {
-	return queries.DeleteJoinRequestNotifications(ctx, database.DeleteJoinRequestNotificationsParams{
-		GroupID: request.GroupID, ActorID: request.UserID,
-	})
 }

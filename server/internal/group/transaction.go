@@ -2,7 +2,6 @@ package group
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -20,10 +19,7 @@ func (s *Service) changeGroup(
 	operation func(queries *database.Queries, caller groupaccess.Access) error,
 ) error {
 	err := s.db.RunTransaction(ctx, func(queries *database.Queries) error {
-		if err := queries.LockGroup(ctx, change.GroupID); err != nil {
-			return fmt.Errorf("lock group %s: %w", change.GroupID, err)
-		}
-		caller, err := groupaccess.Load(ctx, queries, change.GroupID, callerID)
+		caller, err := groupaccess.Lock(ctx, queries, change.GroupID, callerID)
 		if err != nil {
 			return err
 		}

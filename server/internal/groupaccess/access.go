@@ -48,6 +48,15 @@ func Load(ctx context.Context, queries *database.Queries, groupID, userID uuid.U
 	return Access{Group: group, Membership: membership}, nil
 }
 
+// Lock is Load for a transaction, until whose end the group and its memberships stay unchanged. To avoid a deadlock,
+// call it before locking any event.
+func Lock(ctx context.Context, queries *database.Queries, groupID, userID uuid.UUID) (Access, error) {
+	if err := queries.LockGroup(ctx, groupID); err != nil {
+		return Access{}, fmt.Errorf("lock group %s: %w", groupID, err)
+	}
+	return Load(ctx, queries, groupID, userID)
+}
+
 // IsPublic reports whether the group is public.
 func (a Access) IsPublic() bool {
 	return a.Group.Privacy == string(apimodel.GroupPrivacyPublic)

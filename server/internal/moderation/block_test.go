@@ -17,6 +17,7 @@ const commentBody = "Bring a full tank"
 
 type eventFixture struct {
 	apitest.GroupFixture
+	eventID      uuid.UUID
 	commentsPath string
 }
 
@@ -25,7 +26,7 @@ func newEventFixture(t *testing.T) eventFixture {
 	group := apitest.NewServer(t).NewGroupFixture(t, apimodel.GroupPrivacyPrivate)
 	event := group.Owner.CreateEvent(t, func(input *apimodel.EventInput) { input.GroupID = &group.GroupID })
 	group.Member.RSVP(t, event.ID)
-	return eventFixture{GroupFixture: group, commentsPath: fmt.Sprintf("/events/%s/comments", event.ID)}
+	return eventFixture{GroupFixture: group, eventID: event.ID, commentsPath: fmt.Sprintf("/events/%s/comments", event.ID)}
 }
 
 func (f eventFixture) postComment(t *testing.T, author *apitest.Client) uuid.UUID {

@@ -40,6 +40,7 @@ func TestReportMailsContentAndAuthorToOperator(t *testing.T) {
 	}{
 		apimodel.ReportTargetTypeUser:    {fixture.Owner.UserID, "Owner"},
 		apimodel.ReportTargetTypeGroup:   {fixture.GroupID, apitest.GroupDescription},
+		apimodel.ReportTargetTypeEvent:   {fixture.eventID, apitest.BuildEventInput().Title},
 		apimodel.ReportTargetTypeRoute:   {routeID, fixture.Member.GetRoute(t, routeID).Line.Name},
 		apimodel.ReportTargetTypeComment: {fixture.postComment(t, fixture.Owner), commentBody},
 	}
@@ -68,6 +69,7 @@ func TestReportRefusesContentThatReporterCannotSee(t *testing.T) {
 	fixture := newEventFixture(t)
 	targetIDsByType := map[apimodel.ReportTargetType]uuid.UUID{
 		apimodel.ReportTargetTypeUser:    uuid.New(),
+		apimodel.ReportTargetTypeEvent:   fixture.eventID,
 		apimodel.ReportTargetTypeRoute:   createRoute(t, fixture.Owner),
 		apimodel.ReportTargetTypeComment: fixture.postComment(t, fixture.Owner),
 	}

@@ -1,6 +1,6 @@
 -- name: CreateEvent :one
-INSERT INTO events (creator_id, group_id, visibility, title, lat, lon, starts_at, ends_at, time_zone, created_at)
-VALUES (@creator_id, @group_id, @visibility, @title, @lat, @lon, @starts_at, @starts_at, @time_zone, @created_at)
+INSERT INTO events (id, creator_id, group_id, visibility, title, lat, lon, starts_at, ends_at, time_zone, created_at)
+VALUES (@id, @creator_id, @group_id, @visibility, @title, @lat, @lon, @starts_at, @starts_at, @time_zone, @created_at)
 RETURNING *;
 
 -- name: UpdateEvent :exec
@@ -25,8 +25,8 @@ SELECT sqlc.embed(events),
     ) AS is_organizer,
     (CASE
         WHEN events.group_id IS NULL OR memberships.status = 'active' THEN 'none'
-        WHEN memberships.status IS NULL THEN 'join'
-        ELSE 'approval'
+        WHEN memberships.was_removed THEN 'approval'
+        ELSE 'join'
     END)::text AS membership_requirement
 FROM events
 JOIN event_viewers ON event_viewers.event_id = events.id AND event_viewers.user_id = @user_id

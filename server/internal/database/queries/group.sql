@@ -1,7 +1,6 @@
--- name: CreateGroup :one
-INSERT INTO groups (name, description, search_text, privacy, cover_url, created_at)
-VALUES ($1, $2, $3, $4, $5, $6)
-RETURNING id;
+-- name: CreateGroup :exec
+INSERT INTO groups (id, name, description, search_text, privacy, cover_url, created_at)
+VALUES ($1, $2, $3, $4, $5, $6, $7);
 
 -- name: GetGroup :one
 SELECT * FROM groups WHERE id = $1;

@@ -28,6 +28,13 @@ FROM groups
 JOIN memberships ON memberships.group_id = groups.id AND memberships.role = 'owner'
 WHERE @target_type::text = 'group' AND groups.id = @target_id::uuid
 UNION ALL
+-- The nil UUID stands for a creator whose account is deleted.
+SELECT coalesce(events.creator_id, '00000000-0000-0000-0000-000000000000'),
+    concat_ws(E'\n', events.title, events.meeting_point_name, events.description), '/e/' || events.id
+FROM events
+JOIN event_viewers ON event_viewers.event_id = events.id AND event_viewers.user_id = @reporter_id::uuid
+WHERE @target_type::text = 'event' AND events.id = @target_id::uuid
+UNION ALL
 SELECT routes.owner_id, routes.shared_name, '/u/' || routes.owner_id
 FROM routes
 WHERE @target_type::text = 'route' AND routes.id = @target_id::uuid AND routes.is_public
