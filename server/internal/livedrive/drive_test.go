@@ -76,8 +76,8 @@ func TestDriveEndsAfterTwelveHours(t *testing.T) {
 func TestSummaryAccountsForEveryCar(t *testing.T) {
 	t.Parallel()
 	fixture := newEventDrive(t)
-	_, leavingSocket := fixture.addParticipant(t, "Tom")
-	_, silentSocket := fixture.addParticipant(t, "Mia")
+	leavingSocket := fixture.addParticipant(t, "Tom")
+	silentSocket := fixture.addParticipant(t, "Mia")
 	fixture.joinDrive(t, fixture.addLateUser(t, "Never admitted"))
 	silentSocket.exchangeFrames(t, buildPositionFrame(42))
 	fixture.server.Clock.Advance(10 * time.Minute)

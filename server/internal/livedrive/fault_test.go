@@ -14,7 +14,7 @@ import (
 func TestOversizedFrameClosesOnlyItsSocket(t *testing.T) {
 	t.Parallel()
 	fixture := newGroupDrive(t)
-	_, socket := fixture.addParticipant(t, "Tom")
+	socket := fixture.addParticipant(t, "Tom")
 
 	require.NoError(t, socket.WriteMessage(websocket.TextMessage, bytes.Repeat([]byte(" "), broadcast.MaxFrameBytes+1)))
 
@@ -25,7 +25,7 @@ func TestOversizedFrameClosesOnlyItsSocket(t *testing.T) {
 func TestFloodClosesOnlyItsSocketAndYieldsOnePosition(t *testing.T) {
 	t.Parallel()
 	fixture := newGroupDrive(t)
-	_, socket := fixture.addParticipant(t, "Tom")
+	socket := fixture.addParticipant(t, "Tom")
 
 	for range 1000 {
 		if socket.WriteJSON(buildPositionFrame(41)) != nil {

@@ -175,14 +175,14 @@ func (f *driveFixture) addLateUser(t *testing.T, displayName string) *apitest.Cl
 	return user
 }
 
-// addParticipant returns a late user who has joined the drive and been admitted.
-func (f *driveFixture) addParticipant(t *testing.T, displayName string) (*apitest.Client, testSocket) {
+// addParticipant returns the socket of a late user who has joined the drive and been admitted.
+func (f *driveFixture) addParticipant(t *testing.T, displayName string) testSocket {
 	t.Helper()
 	user := f.addLateUser(t, displayName)
 	socket, _ := f.joinDrive(t, user)
 	f.starter.Send(t, http.MethodPost, f.getParticipantPath(user)+"/admit", nil).RequireSuccess(t)
 	socket.exchangeFrames(t)
-	return user, socket
+	return socket
 }
 
 func (f *driveFixture) getDrivePath() string {

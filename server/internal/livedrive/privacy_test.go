@@ -25,7 +25,7 @@ func listNotifications(t *testing.T, user *apitest.Client) []apimodel.Notificati
 func TestBlockHidesPositionsBothWays(t *testing.T) {
 	t.Parallel()
 	fixture := newGroupDrive(t)
-	_, thirdSocket := fixture.addParticipant(t, "Tom")
+	thirdSocket := fixture.addParticipant(t, "Tom")
 
 	fixture.member.Send(t, http.MethodPut, "/me/blocks/"+fixture.starter.UserID.String(), nil).RequireSuccess(t)
 
