@@ -1,5 +1,5 @@
 -- +goose Up
--- The XP indexes omit the user id so that equal values are deduplicated, which makes counting a rank cheap.
+-- The XP index omits the user id so that equal values are deduplicated, which makes counting a rank cheap.
 CREATE INDEX ON users (xp) WHERE NOT ghost_mode;
 CREATE INDEX ON users (id) WHERE ghost_mode;
 
@@ -9,9 +9,11 @@ CREATE TABLE weekly_xp_totals (
     -- Monday, 00:00 UTC.
     week_start timestamptz NOT NULL,
     xp integer NOT NULL,
-    PRIMARY KEY (user_id, week_start)
+    -- week_start comes first, so that one week's keys share few index pages.
+    PRIMARY KEY (week_start, user_id)
 );
-CREATE INDEX ON weekly_xp_totals (week_start, xp);
+CREATE INDEX ON weekly_xp_totals (week_start, xp) INCLUDE (user_id);
+CREATE INDEX ON weekly_xp_totals (user_id);
 
 -- +goose StatementBegin
 CREATE FUNCTION update_weekly_xp_total() RETURNS trigger LANGUAGE plpgsql AS $$

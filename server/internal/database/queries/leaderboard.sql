@@ -12,18 +12,13 @@ ORDER BY users.xp DESC, users.id
 LIMIT @row_limit::bigint;
 
 -- name: ListWeeklyLeaders :many
--- Subtracting the few hidden users is faster than checking ghost_mode for every higher total.
+-- A hash of the few hidden users is faster than reading ghost_mode for every higher total.
 SELECT users.id, users.display_name, users.avatar_url, users.xp AS total_xp, weekly.xp AS period_xp,
-    ((
+    (
         SELECT count(*) FROM weekly_xp_totals AS higher
         WHERE higher.week_start = date_trunc('week', @now::timestamptz, 'UTC') AND higher.xp > @own_xp
-    ) - (
-        SELECT count(*) FROM users AS ghost
-        WHERE ghost.ghost_mode AND @own_xp < (
-            SELECT hidden.xp FROM weekly_xp_totals AS hidden
-            WHERE hidden.user_id = ghost.id AND hidden.week_start = date_trunc('week', @now::timestamptz, 'UTC')
-        )
-    ))::integer AS higher_count
+            AND higher.user_id NOT IN (SELECT ghost.id FROM users AS ghost WHERE ghost.ghost_mode)
+    )::integer AS higher_count
 FROM weekly_xp_totals AS weekly
 JOIN users ON users.id = weekly.user_id
 WHERE weekly.week_start = date_trunc('week', @now::timestamptz, 'UTC') AND weekly.xp > 0 AND NOT users.ghost_mode
