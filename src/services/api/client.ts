@@ -55,9 +55,15 @@ export function createApiClient({ baseUrl, getToken, handleUnauthorized }: ApiCl
   return client;
 }
 
-function convertError({ response, code, message }: AxiosError<ErrorBody | undefined>): ApiError {
+/** Android reports an elapsed timeout as a network error, with OkHttp's message as the response text. */
+function isTimeout({ code, request }: AxiosError): boolean {
+  return code === 'ETIMEDOUT' || (request as XMLHttpRequest | undefined)?.responseText === 'timeout';
+}
+
+function convertError(error: AxiosError<ErrorBody | undefined>): ApiError {
+  const { response, message } = error;
   if (!response)
-    return new ApiError({ code: code === 'ETIMEDOUT' ? 'request_timeout' : 'network_unreachable', message }, null);
+    return new ApiError({ code: isTimeout(error) ? 'request_timeout' : 'network_unreachable', message }, null);
   // A proxy's error page has no code.
   return new ApiError(response.data?.code ? response.data : { code: 'unavailable', message }, response.status);
 }
