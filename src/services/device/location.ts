@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { LatLon } from '@/domain/geometry';
 import { fixedColors } from '@/theme/colors';
 import { logError } from '@/utils/logError';
@@ -9,6 +9,7 @@ export type LocationPermission = 'granted' | 'approximate' | 'denied' | 'undeter
 
 export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;
+  /** Resolves with 'denied' also while location is switched off for the whole phone. */
   requestPermission(): Promise<LocationPermission>;
   /** Whether the system would still ask for "always" access. */
   canRequestBackgroundPermission(): Promise<boolean>;
@@ -39,6 +40,8 @@ const taskOptions: Location.LocationTaskOptions = {
   },
 };
 
+let areUpdatesRequested = false;
+
 function convertPermission({
   granted,
   canAskAgain,
@@ -49,10 +52,28 @@ function convertPermission({
   return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
 }
 
+/** Android keeps a permission granted while location is switched off, and can offer to switch it on. */
+async function ensureServicesEnabled(): Promise<boolean> {
+  if (await Location.hasServicesEnabledAsync()) return true;
+  // The call rejects if the user declines.
+  if (Platform.OS === 'android') await Promise.allSettled([Location.enableNetworkProviderAsync()]);
+  return Location.hasServicesEnabledAsync();
+}
+
+/** A task that Android restored in the background has no foreground service until it is registered again. */
+async function restartTaskInForeground(): Promise<void> {
+  await waitUntilForeground();
+  if (areUpdatesRequested) await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, taskOptions);
+}
+
 export const nativeLocationProvider: LocationProvider = {
   getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
-  requestPermission: async () => convertPermission(await Location.requestForegroundPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
+
+  async requestPermission() {
+    const permission = convertPermission(await Location.requestForegroundPermissionsAsync());
+    return permission === 'granted' && !(await ensureServicesEnabled()) ? 'denied' : permission;
+  },
 
   async canRequestBackgroundPermission() {
     return (await Location.getBackgroundPermissionsAsync()).status === Location.PermissionStatus.UNDETERMINED;
@@ -65,7 +86,8 @@ export const nativeLocationProvider: LocationProvider = {
   },
 
   watchPosition(listener) {
-    const options = { accuracy: Location.Accuracy.High, distanceInterval: 10 };
+    // By default Android asks to switch location on each time that a map is shown.
+    const options = { accuracy: Location.Accuracy.High, distanceInterval: 10, mayShowUserSettingsDialog: false };
     const subscription = Location.watchPositionAsync(options, ({ coords }) =>
       listener([coords.latitude, coords.longitude]),
     ).catch(logError('watch position'));
@@ -73,13 +95,18 @@ export const nativeLocationProvider: LocationProvider = {
   },
 
   async startUpdates() {
-    // Android cannot start the foreground service from the background. After a headless launch it already runs.
-    if (!isInForeground() && (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME))) return;
+    areUpdatesRequested = true;
+    if (!isInForeground() && (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME))) {
+      restartTaskInForeground().catch(logError('restart location task'));
+      return;
+    }
+    // Android cannot start the foreground service from the background.
     await waitUntilForeground();
     await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, taskOptions);
   },
 
   async stopUpdates() {
+    areUpdatesRequested = false;
     // Stopping an unregistered task throws.
     if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME))
       await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
