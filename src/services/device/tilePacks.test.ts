@@ -56,12 +56,32 @@ it('ignores a report of 0 of 0 resources', async () => {
 
 it('resumes an existing pack instead of creating a duplicate', async () => {
   const resume = jest.fn();
-  manager.getPack.mockResolvedValue({ resume } as never);
+  manager.getPack.mockResolvedValue({
+    resume,
+    status: async () => ({ ...completeStatus, completedResourceCount: 1 }),
+  } as never);
   manager.subscribe.mockImplementation(emitStatuses(completeStatus));
 
   await downloadPack();
 
   expect(resume).toHaveBeenCalled();
+  expect(manager.createPack).not.toHaveBeenCalled();
+});
+
+it('completes a resumed pack that has nothing left to download', async () => {
+  const onProgress = jest.fn();
+  manager.getPack.mockResolvedValue({ resume: jest.fn(), status: async () => completeStatus } as never);
+
+  await downloadPack(onProgress);
+
+  expect(onProgress.mock.calls).toEqual([[{ progressFraction: 1, sizeMB: 2 }]]);
+});
+
+it('creates no region for a pack that is deleted before its download starts', async () => {
+  manager.createPack.mockImplementation(emitStatuses(completeStatus));
+
+  await Promise.all([downloadPack(), mapboxTilePackStore.deletePack('id')]);
+
   expect(manager.createPack).not.toHaveBeenCalled();
 });
 

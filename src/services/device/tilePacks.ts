@@ -1,6 +1,7 @@
 import { offlineManager } from '@rnmapbox/maps';
 import { Paths } from 'expo-file-system';
 import type { BoundingBox } from '@/domain/geometry';
+import type { ColorScheme } from '@/theme/colors';
 import { hasMapboxToken, mapboxStyleUrls } from './map/mapboxConfiguration';
 
 export interface TilePackProgress {
@@ -9,7 +10,7 @@ export interface TilePackProgress {
 }
 
 export interface TilePackStore {
-  /** Starts or resumes a download, and resolves when it is complete. It never settles after deletePack. */
+  /** Starts or resumes a download, and resolves when it is complete. After deletePack it may never settle. */
   downloadPack(packId: string, bbox: BoundingBox, onProgress: (progress: TilePackProgress) => void): Promise<void>;
   /** Also cancels the pack's download. */
   deletePack(packId: string): Promise<void>;
@@ -21,58 +22,68 @@ const BYTES_PER_MB = 1_000_000;
 const zoomRange = { minZoom: 0, maxZoom: 14 };
 const colorSchemes = ['light', 'dark'] as const;
 
-type ProgressListener = Parameters<typeof offlineManager.subscribe>[1];
+type OfflinePack = NonNullable<Awaited<ReturnType<typeof offlineManager.getPack>>>;
+type PackStatus = Awaited<ReturnType<OfflinePack['status']>>;
 
-async function downloadStyle(
-  name: string,
-  styleURL: string,
+interface PackListeners {
+  handleStatus: (pack: unknown, status: PackStatus) => void;
+  handleError: (pack: unknown, error: { message: string }) => void;
+}
+
+const deletedPackIds = new Set<string>();
+
+function buildRegionName(packId: string, scheme: ColorScheme): string {
+  return `${packId}-${scheme}`;
+}
+
+function createRegion(name: string, styleURL: string, bbox: BoundingBox, listeners: PackListeners): Promise<void> {
+  const [west, south, east, north] = bbox;
+  const northEast = [east, north];
+  const southWest = [west, south];
+  return offlineManager.createPack(
+    { name, styleURL, bounds: [northEast, southWest], ...zoomRange },
+    listeners.handleStatus,
+    listeners.handleError,
+  );
+}
+
+async function resumeRegion(name: string, pack: OfflinePack, listeners: PackListeners): Promise<void> {
+  // status discards the handle with which a download is cancelled, so it must precede resume.
+  const status = await pack.status();
+  await offlineManager.subscribe(name, listeners.handleStatus, listeners.handleError);
+  await pack.resume();
+  // Mapbox reports completion only after some progress, which a region that is already complete may not make.
+  listeners.handleStatus(pack, status);
+}
+
+async function downloadRegion(
+  packId: string,
+  scheme: ColorScheme,
   bbox: BoundingBox,
   onProgress?: (progress: TilePackProgress) => void,
 ): Promise<void> {
+  const name = buildRegionName(packId, scheme);
   const existingPack = await offlineManager.getPack(name);
+  if (deletedPackIds.has(packId)) return;
   await new Promise<void>((resolve, reject) => {
-    const handleProgress: ProgressListener = (
-      _pack,
-      { completedResourceCount, requiredResourceCount, completedResourceSize },
-    ) => {
-      // Mapbox reports 0 of 0 resources as complete.
-      if (!requiredResourceCount) return;
-      onProgress?.({
-        progressFraction: completedResourceCount / requiredResourceCount,
-        sizeMB: completedResourceSize / BYTES_PER_MB,
-      });
-      if (completedResourceCount >= requiredResourceCount) resolve();
+    const listeners: PackListeners = {
+      handleStatus(_pack, { completedResourceCount, requiredResourceCount, completedResourceSize }) {
+        // Mapbox reports 0 of 0 resources as complete.
+        if (!requiredResourceCount) return;
+        onProgress?.({
+          progressFraction: completedResourceCount / requiredResourceCount,
+          sizeMB: completedResourceSize / BYTES_PER_MB,
+        });
+        if (completedResourceCount >= requiredResourceCount) resolve();
+      },
+      handleError: (_pack, { message }) => reject(new Error(`download pack ${name}: ${message}`)),
     };
-    const handleError = (_pack: unknown, { message }: { message: string }): void =>
-      reject(new Error(`download pack ${name}: ${message}`));
-
-    if (existingPack) {
-      offlineManager
-        .subscribe(name, handleProgress, handleError)
-        .then(() => existingPack.resume())
-        .catch(reject);
-      return;
-    }
-    const [west, south, east, north] = bbox;
-    offlineManager
-      .createPack(
-        {
-          name,
-          styleURL,
-          bounds: [
-            [east, north],
-            [west, south],
-          ],
-          ...zoomRange,
-        },
-        handleProgress,
-        handleError,
-      )
-      .catch(reject);
+    if (existingPack) resumeRegion(name, existingPack, listeners).catch(reject);
+    else createRegion(name, mapboxStyleUrls[scheme], bbox, listeners).catch(reject);
   }).finally(() => offlineManager.unsubscribe(name));
 }
 
-async function deleteStyle(name: string): Promise<void> {
+async function deleteRegion(name: string): Promise<void> {
   offlineManager.unsubscribe(name);
   const pack = await offlineManager.getPack(name);
   // pause rejects when the pack is not downloading.
@@ -84,12 +95,14 @@ async function deleteStyle(name: string): Promise<void> {
 export const mapboxTilePackStore: TilePackStore = {
   async downloadPack(packId, bbox, onProgress) {
     if (!hasMapboxToken()) throw new Error('EXPO_PUBLIC_MAPBOX_TOKEN is not set');
-    await downloadStyle(`${packId}-light`, mapboxStyleUrls.light, bbox, onProgress);
-    await downloadStyle(`${packId}-dark`, mapboxStyleUrls.dark, bbox);
+    deletedPackIds.delete(packId);
+    await downloadRegion(packId, 'light', bbox, onProgress);
+    await downloadRegion(packId, 'dark', bbox);
   },
   async deletePack(packId) {
     if (!hasMapboxToken()) return;
-    for (const scheme of colorSchemes) await deleteStyle(`${packId}-${scheme}`);
+    deletedPackIds.add(packId);
+    for (const scheme of colorSchemes) await deleteRegion(buildRegionName(packId, scheme));
   },
   getFreeSpaceMB: () => Paths.availableDiskSpace / BYTES_PER_MB,
 };
