@@ -23,3 +23,7 @@ export function useConnectivityMonitor(): void {
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+}

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { calculateDistanceM, interpolatePoint, type LatLon } from '@/domain/geometry';
+import { useIsInForeground } from '@/hooks/connectivity';
 
 const FRAME_INTERVAL_MS = 66;
 // A car that reappears after a gap would otherwise slide across the terrain.
@@ -29,12 +30,15 @@ export function useSmoothPositions<Item extends { id: string; position: LatLon }
   durationMs: number,
   isVisible: boolean,
 ): readonly Item[] {
-  const isAnimated = !useReducedMotion() && isVisible && items.length > 0;
+  // iOS keeps timers running on a locked phone for the whole of a drive.
+  const isInForeground = useIsInForeground();
+  const isAnimated = !useReducedMotion() && isInForeground && isVisible && items.length > 0;
   const transitions = useRef(new Map<string, Transition>());
   const [positions, setPositions] = useState(new Map<string, LatLon>());
+  if (!isAnimated && positions.size > 0) setPositions(new Map());
 
   useEffect(() => {
-    if (!isAnimated) return;
+    if (!isAnimated) return transitions.current.clear();
     const entries = items.map(
       ({ id, position }) =>
         [id, planTransition(transitions.current.get(id), position, Date.now(), durationMs)] as const,

@@ -38,7 +38,7 @@ function renderMap(theme = themes.light) {
     </ThemeContext>,
   );
   // MapView mounts its children after its first layout.
-  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  if (screen.toJSON()) fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
   return props;
 }
 
@@ -72,6 +72,33 @@ it('opens on the requested bounds', () => {
 
   const camera = screen.UNSAFE_root.find((element) => element.props.defaultSettings !== undefined);
   expect(camera.props.defaultSettings.bounds).toEqual({ sw: [1.4, 42.4], ne: [1.8, 42.7] });
+});
+
+describe('after a render with a new onPress', () => {
+  function rerenderMap() {
+    const props = { ...renderMap(), onPress: jest.fn() };
+    const initialHandler = getMapProps().onPress;
+    screen.rerender(
+      <ThemeContext value={themes.light}>
+        <MapboxRenderer {...props} />
+      </ThemeContext>,
+    );
+    return { initialHandler, onPress: props.onPress };
+  }
+
+  it('gives MapView the same handler', () => {
+    const { initialHandler } = rerenderMap();
+
+    expect(getMapProps().onPress).toBe(initialHandler);
+  });
+
+  it('reports a press to the new onPress', () => {
+    const { onPress } = rerenderMap();
+
+    getMapProps().onPress({ geometry: { coordinates: [1.5, 42.5] } });
+
+    expect(onPress).toHaveBeenCalledWith([1.5, 42.5]);
+  });
 });
 
 it('reports a style that fails to load', () => {

@@ -8,9 +8,17 @@ import {
   ShapeSource,
   SymbolLayer,
   type CameraStop,
-  type MapState,
 } from '@rnmapbox/maps';
-import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import type { LonLat } from '@/domain/geometry';
 import { spacing, useTheme } from '@/theme';
@@ -26,6 +34,7 @@ export function MapboxRenderer(props: MapRendererProps): ReactNode {
   const cameraRef = useRef<Camera>(null);
   const [initialStop] = useState(() => buildCameraStop({ ...camera, animationMs: 0 }));
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+  const handlers = useMapHandlers(props, setIsStyleLoaded);
 
   useEffect(() => {
     if (isStyleLoaded) cameraRef.current?.setCamera(buildCameraStop(camera));
@@ -34,10 +43,6 @@ export function MapboxRenderer(props: MapRendererProps): ReactNode {
   useEffect(() => {
     if (!hasMapboxToken()) onLoadError();
   }, [onLoadError]);
-
-  function handleIdle({ properties: { center, bounds, zoom } }: MapState): void {
-    props.onIdle({ center: center as LonLat, bounds: [bounds.sw[0], bounds.sw[1], bounds.ne[0], bounds.ne[1]], zoom });
-  }
 
   if (!hasMapboxToken()) return null;
   return (
@@ -54,13 +59,9 @@ export function MapboxRenderer(props: MapRendererProps): ReactNode {
       surfaceView={isInteractive}
       logoPosition={{ left: spacing.sm, bottom: bottomInset + spacing.sm }}
       attributionPosition={{ left: spacing.sm + LOGO_WIDTH, bottom: bottomInset + spacing.sm }}
-      onPress={({ geometry }) => props.onPress(geometry.coordinates as LonLat)}
-      onLongPress={({ geometry }) => props.onLongPress(geometry.coordinates as LonLat)}
-      onCameraChanged={({ gestures }) => gestures.isGestureActive && props.onGesture()}
-      onMapIdle={handleIdle}
-      onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
+      {...handlers}
       // Once the style has loaded, an error concerns single tiles and the map stays usable.
-      onMapLoadingError={isStyleLoaded ? undefined : onLoadError}
+      onMapLoadingError={isStyleLoaded ? undefined : handlers.onMapLoadingError}
     >
       <Camera ref={cameraRef} defaultSettings={initialStop} />
       <Images images={images} />
@@ -73,6 +74,33 @@ export function MapboxRenderer(props: MapRendererProps): ReactNode {
         </MarkerView>
       ))}
     </MapView>
+  );
+}
+
+/** The handlers keep their identity, because MapView makes a native call whenever one of them changes. */
+function useMapHandlers(
+  props: MapRendererProps,
+  setIsStyleLoaded: (isLoaded: boolean) => void,
+): Partial<ComponentProps<typeof MapView>> {
+  const latestProps = useRef(props);
+  useEffect(() => {
+    latestProps.current = props;
+  });
+  return useMemo(
+    () => ({
+      onPress: ({ geometry }) => latestProps.current.onPress(geometry.coordinates as LonLat),
+      onLongPress: ({ geometry }) => latestProps.current.onLongPress(geometry.coordinates as LonLat),
+      onCameraChanged: ({ gestures }) => gestures.isGestureActive && latestProps.current.onGesture(),
+      onMapIdle: ({ properties: { center, bounds, zoom } }) =>
+        latestProps.current.onIdle({
+          center: center as LonLat,
+          bounds: [bounds.sw[0], bounds.sw[1], bounds.ne[0], bounds.ne[1]],
+          zoom,
+        }),
+      onDidFinishLoadingStyle: () => setIsStyleLoaded(true),
+      onMapLoadingError: () => latestProps.current.onLoadError(),
+    }),
+    [setIsStyleLoaded],
   );
 }
 

@@ -1,6 +1,7 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import type { ColorScheme } from '@/theme/colors';
 import { logError } from '@/utils/logError';
+import { waitUntilForeground } from '../appState';
 
 export const mapboxStyleUrls: Record<ColorScheme, string> = {
   light: 'mapbox://styles/mapbox/outdoors-v12',
@@ -16,6 +17,8 @@ export function configureMapbox(): void {
   const token = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
   if (!token) return;
   Promise.resolve(setAccessToken(token))
+    // On Android setTelemetryEnabled creates a map view, which a headless launch has no use for.
+    .then(waitUntilForeground)
     .then(() => setTelemetryEnabled(false))
     .catch(logError('configure Mapbox'));
 }
