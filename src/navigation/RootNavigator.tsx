@@ -15,6 +15,8 @@ import { signedInRoutes } from './signedInRoutes';
 import type { RootStackParamList, RouteTable } from './types';
 
 const Stack = createNativeStackNavigator();
+// From iOS 26 a swipe anywhere goes back by default, which competes with panning a map and scrubbing a graph.
+const screenOptions = { headerShown: false, title: 'Camber', fullScreenGestureEnabled: false };
 const profileSetupRoutes = { ProfileSetup: { component: ProfileSetupScreen } };
 
 function selectRoutes(user: User | null): Partial<RouteTable<RootStackParamList>> {
@@ -38,7 +40,7 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer theme={navigationTheme} linking={linking} onStateChange={refetchStaleQueries}>
       <BannerLayout>
         <BottomSheetModalProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false, title: 'Camber' }}>
+          <Stack.Navigator screenOptions={screenOptions}>
             {Object.entries(routes).map(([name, { component, options }]) => (
               // RouteTable has checked each component against its route's params.
               <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />

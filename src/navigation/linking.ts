@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { useAccountStore } from '@/store/account.store';
 import { usePreferencesStore } from '@/store/preferences.store';
 import { signedInRoutes } from './signedInRoutes';
@@ -12,6 +13,8 @@ const screenPaths = Object.fromEntries(
 export function buildLinkingOptions(apiBaseUrl: string): LinkingOptions<RootStackParamList> {
   return {
     prefixes: [createURL(''), apiBaseUrl],
+    // The default has a timeout of 150 ms, which drops the link on a slow cold start.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
       initialRouteName: 'Tabs',
       screens: {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { getCurrentUser, revokeToken } from '@/services/api/account';
 import { getUnreachableUrl } from '@/testing/apiServerProcess';
 import { fillField, pressButton, renderApp } from '@/testing/renderApp';
@@ -49,4 +50,15 @@ it('returns to Welcome after a 401', async () => {
   });
 
   expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
+});
+
+it('opens the link that launched the app, also if the system reports it late', async () => {
+  const account = await createTestAccount('Alex Morgan');
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(() => resolve('camber://offline-maps'), 500)));
+
+  await renderApp(account);
+
+  expect(await screen.findByText('No offline maps yet')).toBeOnTheScreen();
 });
