@@ -3,11 +3,11 @@ import { logError } from '@/utils/logError';
 import { createCoreServices, type CoreServices } from './coreServices';
 import type { Device } from './device/device';
 import { createEventSyncService, type EventSyncService } from './eventSync/eventSyncService';
-import { createGuidanceService, type GuidanceService } from './guidance/guidanceService';
+import { GuidanceService } from './guidance/guidanceService';
 import { createLiveDriveService, type LiveDriveService } from './liveDrive/liveDriveService';
 import { OfflineRegionService } from './offlineRegion/offlineRegionService';
-import { createRecorderService, type RecorderService } from './recorder/recorderService';
-import { createSessionSyncService, type SessionSyncService } from './sessionSync/sessionSyncService';
+import { RecorderService } from './recorder/recorderService';
+import { SessionSyncService } from './sessionSync/sessionSyncService';
 import { createQueryCachePersistence } from './storage/queryCachePersistence';
 
 export interface AppServices extends CoreServices {
@@ -25,9 +25,9 @@ export interface AppServices extends CoreServices {
 export function createAppServices(device: Device): AppServices {
   const core = createCoreServices(device);
   const eventSync = createEventSyncService(core);
-  const sessionSync = createSessionSyncService(core);
-  const recorder = createRecorderService(core, sessionSync);
-  const guidance = createGuidanceService(core, recorder);
+  const sessionSync = new SessionSyncService(core);
+  const recorder = new RecorderService(core, sessionSync);
+  const guidance = new GuidanceService(core, recorder);
   const liveDrive = createLiveDriveService(core, recorder, guidance, eventSync);
   const offlineRegions = new OfflineRegionService(core.database, device.tilePacks);
   const queryCache = createQueryCachePersistence(core.queryClient, core.database);

@@ -104,7 +104,3 @@ export class GuidanceService implements UserScopedService {
     else this.core.device.speech.speak(text);
   }
 }
-
-export function createGuidanceService(core: CoreServices, recorder: RecorderService): GuidanceService {
-  return new GuidanceService(core, recorder);
-}

@@ -69,6 +69,19 @@ it('keeps the session in progress when it is started again with tags', async () 
   expect(getSessions()).toMatchObject([{ title: 'Club run', distanceKm: expect.closeTo(2, 1) }]);
 });
 
+it('saves the interrupted drive of the day before under its own tags when another one starts', async () => {
+  const { device, recorder: interruptedRecorder } = await startDrive();
+  await interruptedRecorder.startRecording({ title: 'Scouting', carId: 'first' });
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 12 * 3_600_000);
+  const { recorder } = await startServices(device);
+  await recorder.pauseRecording();
+
+  await recorder.startRecording({ title: 'Club run', carId: 'second' });
+
+  expect(getSessions()).toMatchObject([{ title: 'Scouting', carId: 'first', distanceKm: expect.closeTo(2, 1) }]);
+  expect(getRecording()).toMatchObject({ isPaused: false, distanceKm: 0 });
+});
+
 it('calls stop listeners for Stop and not for Pause', async () => {
   const { recorder } = await startDrive();
   const listener = jest.fn();

@@ -49,8 +49,9 @@ export class RecorderService implements UserScopedService {
     });
   }
 
-  /** Starts a session, or resumes the one in progress and applies tags to it. */
+  /** Starts a session, or resumes the one in progress and applies tags to it. An abandoned one is saved as it is. */
   async startRecording(tags: SessionTags = {}): Promise<void> {
+    if (this.recording?.isAbandoned()) await this.runChange(() => this.replaceRecording(null));
     const isNewSession = this.recording === null;
     await this.runChange(async () => {
       if (!this.userId) throw new Error('startRecording was called without an active user');
@@ -144,8 +145,4 @@ export class RecorderService implements UserScopedService {
       change().finally(() => useRecorderStore.setState({ recording: this.recording?.getStatus() ?? null })),
     );
   }
-}
-
-export function createRecorderService(core: CoreServices, sessionSync: SessionSyncService): RecorderService {
-  return new RecorderService(core, sessionSync);
 }

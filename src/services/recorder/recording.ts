@@ -20,6 +20,8 @@ const PREVIEW_SAMPLE_COUNT = 500;
 const MAX_RECENT_SAMPLE_COUNT = 1200;
 // A restart within this time is bridged like a tunnel, in which Android destroys a headless runtime for lack of fixes.
 const MAX_BRIDGED_INTERRUPTION_MS = 15 * 60_000;
+// Longer than a lunch stop and shorter than a night.
+const MAX_PAUSE_WITHIN_DRIVE_MS = 4 * 60 * 60_000;
 
 /** One session while it is being recorded. Its methods must not be called concurrently. */
 export class Recording {
@@ -29,6 +31,7 @@ export class Recording {
   private recentSamples: Sample[] = [];
   private lastSampleReceivedAtMs: number | null = null;
   private isInterrupted = false;
+  private lastActiveAtMs = Date.now();
 
   constructor(
     private readonly database: LocalDatabase,
@@ -39,13 +42,14 @@ export class Recording {
   static async restoreRecording(database: LocalDatabase, userId: string): Promise<Recording | null> {
     const stored = await readRecording(database, userId);
     if (!stored) return null;
-    const { savedAtMs, ...header } = stored;
-    const isPaused = header.isPaused || Math.abs(Date.now() - savedAtMs) > MAX_BRIDGED_INTERRUPTION_MS;
+    const { lastActiveAtMs, ...header } = stored;
+    const isPaused = header.isPaused || Math.abs(Date.now() - lastActiveAtMs) > MAX_BRIDGED_INTERRUPTION_MS;
     const recording = new Recording(database, { ...header, isPaused });
     const samples = await readLocalSamples(database, header.sessionId);
     recording.countSamples(samples);
     recording.filter.continueAfter(samples);
     recording.isInterrupted = !header.isPaused;
+    recording.lastActiveAtMs = lastActiveAtMs;
     return recording;
   }
 
@@ -59,6 +63,11 @@ export class Recording {
       lastSampleReceivedAtMs: this.lastSampleReceivedAtMs,
       recentSamples: this.recentSamples,
     };
+  }
+
+  /** Whether the recording has been paused for so long that a new start means another drive. */
+  isAbandoned(): boolean {
+    return this.header.isPaused && Date.now() - this.lastActiveAtMs > MAX_PAUSE_WITHIN_DRIVE_MS;
   }
 
   hasCapacityFor({ timestampMs }: MotionFix): boolean {
@@ -92,7 +101,8 @@ export class Recording {
 
   /** After a failure the samples stay in memory, and the next call writes them. */
   async saveChanges(): Promise<void> {
-    await writeRecording(this.database, this.header, this.unsavedSamples);
+    if (!this.header.isPaused) this.lastActiveAtMs = Date.now();
+    await writeRecording(this.database, { ...this.header, lastActiveAtMs: this.lastActiveAtMs }, this.unsavedSamples);
     this.unsavedSamples = [];
   }
 

@@ -11,8 +11,8 @@ export interface RecordingHeader {
 }
 
 export interface StoredRecording extends RecordingHeader {
-  /** By the system clock, which can differ from the fixes' timestamps. */
-  savedAtMs: number;
+  /** The last write outside a pause, by the system clock, which can differ from the fixes' timestamps. */
+  lastActiveAtMs: number;
 }
 
 export async function readRecording(database: LocalDatabase, userId: string): Promise<StoredRecording | null> {
@@ -24,11 +24,11 @@ export async function readRecording(database: LocalDatabase, userId: string): Pr
 
 export function writeRecording(
   database: LocalDatabase,
-  header: RecordingHeader,
+  recording: StoredRecording,
   newSamples: readonly Sample[],
 ): Promise<void> {
-  const { userId, sessionId } = header;
-  const content = JSON.stringify({ ...header, savedAtMs: Date.now() } satisfies StoredRecording);
+  const { userId, sessionId } = recording;
+  const content = JSON.stringify(recording);
   return database.runTransaction(async (connection) => {
     await connection.runAsync('REPLACE INTO recordings VALUES (?, ?, ?)', [userId, sessionId, content]);
     await connection.runAsync(

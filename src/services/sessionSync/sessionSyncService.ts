@@ -121,7 +121,3 @@ export class SessionSyncService implements UserScopedService {
     if (queue === this.scope?.queue) useSessionSyncStore.setState({ unsyncedSessions });
   }
 }
-
-export function createSessionSyncService(core: CoreServices): SessionSyncService {
-  return new SessionSyncService(core);
-}
