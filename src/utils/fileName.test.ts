@@ -7,3 +7,7 @@ it.each([
 ])('names the file for %j', (title, expected) => {
   expect(buildFileName(title, 'gpx')).toBe(expected);
 });
+
+it('removes the characters that Android rejects in a file URI', () => {
+  expect(buildFileName('Col [north] ^ 2', 'gpx')).toBe('Col north 2.gpx');
+});
