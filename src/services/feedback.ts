@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useConfirmationStore, type Confirmation } from '@/store/confirmation.store';
 import { describeError } from '@/utils/errorMessages';
@@ -12,14 +13,20 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
   );
 }
 
+function showToast(type: 'success' | 'error', message: string, durationMs: number): void {
+  Toast.show({ type, text1: message, visibilityTime: durationMs });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function showSuccessToast(message: string): void {
   playSuccessHaptic();
-  Toast.show({ type: 'success', text1: message, visibilityTime: 2500 });
+  showToast('success', message, 2500);
 }
 
 export function showFailureToast(message: string): void {
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(logError('play haptic'));
-  Toast.show({ type: 'error', text1: message, visibilityTime: 5000 });
+  showToast('error', message, 5000);
 }
 
 export function showErrorToast(error: unknown): void {
