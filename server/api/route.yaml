@@ -220,9 +220,11 @@ components:
         geometry: { type: array, minItems: 2, maxItems: 200000, items: { $ref: '#/components/schemas/LatLon' } }
         elevationsM: { type: array, description: One for each point of the geometry., items: { type: number } }
     RoutePatch:
+      description: Only the owner gets `name`. Other people get `sharedName`.
       type: object
       properties:
         name: { $ref: '#/components/schemas/RouteName' }
+        sharedName: { $ref: '#/components/schemas/RouteName' }
         isPublic: { type: boolean }
         isStartPublic: { type: boolean }
         isEndPublic: { type: boolean }

@@ -26,7 +26,6 @@ type point struct {
 	position geo.Point
 	// elevationM is NaN if unknown.
 	elevationM float64
-	name       string
 }
 
 // pointList is a trk or rte element.
@@ -46,7 +45,7 @@ type parser struct {
 	current     pointList
 
 	documentName   string
-	waypoints      []point
+	waypointCount  int
 	tracks, routes []pointList
 }
 
@@ -135,12 +134,11 @@ func (p *parser) closeElement() {
 		p.documentName = string(p.text)
 	case "/gpx/trk/name", "/gpx/rte/name":
 		p.current.name = string(p.text)
-	case "/gpx/wpt/name", "/gpx/trk/trkseg/trkpt/name", "/gpx/rte/rtept/name":
-		p.current.points[len(p.current.points)-1].name = string(p.text)
 	case "/gpx/trk/trkseg/trkpt/ele", "/gpx/rte/rtept/ele":
 		p.current.points[len(p.current.points)-1].elevationM = parseDecimal(string(p.text))
 	case "/gpx/wpt":
-		p.waypoints, p.current = append(p.waypoints, p.current.points...), pointList{}
+		p.waypointCount++
+		p.current = pointList{}
 	case "/gpx/trk":
 		p.tracks, p.current = appendDistinct(p.tracks, p.current), pointList{}
 	case "/gpx/rte":

@@ -19,14 +19,6 @@ type Path struct {
 	Geometry geo.Line
 	// ElevationsM has a value for each point of Geometry, NaN where the file gives none.
 	ElevationsM []float64
-	// NamedPoints holds every point of the file that has a name.
-	NamedPoints []NamedPoint
-}
-
-// NamedPoint is a waypoint, or a point of a route or track, with its name.
-type NamedPoint struct {
-	Name     string
-	Position geo.Point
 }
 
 // appendDistinct omits a list without a segment, and one that repeats the previous list.
@@ -58,17 +50,12 @@ func (p *parser) buildPath() (Path, error) {
 		path.Geometry = append(path.Geometry, point.position)
 		path.ElevationsM = append(path.ElevationsM, point.elevationM)
 	}
-	for _, point := range slices.Concat(p.waypoints, routePoints, trackPoints) {
-		if name := strings.TrimSpace(point.name); name != "" {
-			path.NamedPoints = append(path.NamedPoints, NamedPoint{Name: name, Position: point.position})
-		}
-	}
 	return path, nil
 }
 
 func (p *parser) validateStages(stages []pointList) error {
-	if len(stages) == 0 && len(p.waypoints) > 0 {
-		return apperror.New(apperror.Unprocessable, "gpx_only_waypoints", "the file has %d wpt elements but no trk or rte", len(p.waypoints))
+	if len(stages) == 0 && p.waypointCount > 0 {
+		return apperror.New(apperror.Unprocessable, "gpx_only_waypoints", "the file has %d wpt elements but no trk or rte", p.waypointCount)
 	}
 	if len(stages) == 0 {
 		return apperror.New(apperror.Unprocessable, "gpx_no_line", "the file has no trk or rte with at least 2 points")

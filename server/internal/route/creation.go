@@ -32,7 +32,7 @@ type newRoute struct {
 
 // CreateRoute saves a bare geometry as a route of userID.
 func (s *Service) CreateRoute(ctx context.Context, userID uuid.UUID, input apimodel.RouteInput) (apimodel.Route, error) {
-	name, err := validateName(input.Name)
+	name, err := validateName(input.Name, "name")
 	if err != nil {
 		return apimodel.Route{}, err
 	}
@@ -41,7 +41,7 @@ func (s *Service) CreateRoute(ctx context.Context, userID uuid.UUID, input apimo
 		return apimodel.Route{}, err
 	}
 	line.Name = name
-	return s.saveRoute(ctx, userID, newRoute{id: uuid.New(), line: line, sharedName: name})
+	return s.saveRoute(ctx, userID, newRoute{id: uuid.New(), line: line, sharedName: s.deriveSharedName(line)})
 }
 
 // ImportRoute saves the line of a GPX file as a route of userID. fileName can be nil.
@@ -54,8 +54,8 @@ func (s *Service) ImportRoute(ctx context.Context, userID uuid.UUID, file io.Rea
 	if err != nil {
 		return apimodel.Route{}, err
 	}
-	name, sharedName := chooseImportNames(path, fileName, cmp.Or(s.router.NameLine(line.Geometry), getDefaultName(line)))
-	line.Name = name
+	sharedName := s.deriveSharedName(line)
+	line.Name = cmp.Or(getImportedName(path, fileName), sharedName)
 	return s.saveRoute(ctx, userID, newRoute{id: uuid.New(), line: line, sharedName: sharedName})
 }
 

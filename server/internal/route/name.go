@@ -3,29 +3,23 @@ package route
 import (
 	"cmp"
 	"regexp"
-	"slices"
 	"strings"
 	"unicode/utf8"
 
 	"camber/server/internal/apimodel"
 	"camber/server/internal/apperror"
 	"camber/server/internal/gpx"
-	"camber/server/internal/routeline"
 	"camber/server/internal/usertext"
 )
 
 const maxNameLength = 80
 
-var (
-	// Planners name a route after the addresses of its ends, as in "12 Elm Road to Ordino".
-	endToEndNamePattern  = regexp.MustCompile(`(?i)\b(from|to|nach)\b|→|->`)
-	fileExtensionPattern = regexp.MustCompile(`(?i)(\.gpx|\.xml)+$`)
-)
+var fileExtensionPattern = regexp.MustCompile(`(?i)(\.gpx|\.xml)+$`)
 
-func validateName(input string) (string, error) {
-	name, err := usertext.TrimRequired(usertext.CollapseSpaces(input), "name")
+func validateName(input, field string) (string, error) {
+	name, err := usertext.TrimRequired(usertext.CollapseSpaces(input), field)
 	if length := utf8.RuneCountInString(name); length > maxNameLength {
-		return "", apperror.New(apperror.Invalid, "too_long", "name has %d characters, expected at most %d", length, maxNameLength).WithField("name")
+		return "", apperror.New(apperror.Invalid, "too_long", "%s has %d characters, expected at most %d", field, length, maxNameLength).WithField(field)
 	}
 	return name, err
 }
@@ -46,25 +40,15 @@ func getDefaultName(line apimodel.RouteLine) string {
 	return "Scenic drive"
 }
 
-// chooseImportNames returns the owner's name for path and the one that other people get, which is defaultName if the
-// owner's can identify an end.
-func chooseImportNames(path gpx.Path, fileName *string, defaultName string) (name, sharedName string) {
-	name = path.Name
-	if name == "" && fileName != nil {
-		name = strings.ReplaceAll(fileExtensionPattern.ReplaceAllString(*fileName, ""), "_", " ")
-	}
-	name = cmp.Or(truncateName(name), defaultName)
-	if endToEndNamePattern.MatchString(name) || mentionsEndPoint(name, path) {
-		return name, defaultName
-	}
-	return name, name
+// deriveSharedName names line from its geometry alone, because a file's or a drive's name can be a home address.
+func (s *Service) deriveSharedName(line apimodel.RouteLine) string {
+	return cmp.Or(s.router.NameLine(line.Geometry), getDefaultName(line))
 }
 
-func mentionsEndPoint(name string, path gpx.Path) bool {
-	start, end := path.Geometry[0], path.Geometry[len(path.Geometry)-1]
-	foldedName := usertext.FoldCase(name)
-	return slices.ContainsFunc(path.NamedPoints, func(point gpx.NamedPoint) bool {
-		isNearEnd := min(point.Position.DistanceM(start), point.Position.DistanceM(end)) <= routeline.MaxTrimM
-		return isNearEnd && strings.Contains(foldedName, usertext.FoldCase(point.Name))
-	})
+// getImportedName returns the name in path, or else one from fileName. It is empty if neither gives one.
+func getImportedName(path gpx.Path, fileName *string) string {
+	if path.Name != "" || fileName == nil {
+		return truncateName(path.Name)
+	}
+	return truncateName(strings.ReplaceAll(fileExtensionPattern.ReplaceAllString(*fileName, ""), "_", " "))
 }

@@ -63,12 +63,16 @@ func (s *Service) UpdateRoute(ctx context.Context, userID, routeID uuid.UUID, pa
 }
 
 func applyPatch(route *database.Route, patch apimodel.RoutePatch) error {
+	var err error
 	if patch.Name != nil {
-		name, err := validateName(*patch.Name)
-		if err != nil {
+		if route.Name, err = validateName(*patch.Name, "name"); err != nil {
 			return err
 		}
-		route.Name, route.SharedName = name, name
+	}
+	if patch.SharedName != nil {
+		if route.SharedName, err = validateName(*patch.SharedName, "sharedName"); err != nil {
+			return err
+		}
 	}
 	if patch.IsPublic != nil {
 		route.IsPublic = *patch.IsPublic

@@ -13,8 +13,7 @@ import (
 
 const (
 	minTrimM = 500
-	// MaxTrimM is the longest regular trim of one end.
-	MaxTrimM = 1000
+	maxTrimM = 1000
 	// minEndClearanceM is the least direct distance between a hidden end and the cut.
 	minEndClearanceM = 200
 	minSharedLengthM = 200
@@ -22,7 +21,7 @@ const (
 
 // ChooseTrimM returns a random length to hide at one end of a new route.
 func ChooseTrimM() float64 {
-	return minTrimM + rand.Float64()*(MaxTrimM-minTrimM)
+	return minTrimM + rand.Float64()*(maxTrimM-minTrimM)
 }
 
 // trimPrivateEnds returns line under the shared name of route and without the ends that route does not mark as public.
@@ -68,14 +67,15 @@ func sliceLine(line apimodel.RouteLine, measured geo.MeasuredLine, fromM, toM fl
 	geometry := measured.Slice(fromM, toM)
 	// A generated line's figures come from road data, so they are adjusted by the change in the geometric estimate.
 	wholeStats, partStats := measured.Points.CalculateDrivingStats(), geometry.CalculateDrivingStats()
+	maneuvers := sliceManeuvers(line.Maneuvers, fromM, toM)
 	part := apimodel.RouteLine{
 		Name:             line.Name,
 		Geometry:         geometry,
 		DistanceKm:       partStats.DistanceKm,
 		DurationMin:      line.DurationMin * partStats.DurationMin / wholeStats.DurationMin,
 		CurvinessScore:   min(100, max(0, line.CurvinessScore+partStats.CurvinessScore-wholeStats.CurvinessScore)),
-		Maneuvers:        sliceManeuvers(line.Maneuvers, fromM, toM),
-		SeasonalClosures: line.SeasonalClosures,
+		Maneuvers:        maneuvers,
+		SeasonalClosures: omitHiddenRoadNames(line.SeasonalClosures, line.Maneuvers, maneuvers),
 	}
 	if line.ElevationGainM != nil {
 		profile := newEvenProfile(line.ElevationProfileM, measured.LengthM())
@@ -99,4 +99,18 @@ func sliceManeuvers(maneuvers []apimodel.Maneuver, fromM, toM float64) []apimode
 		}
 	}
 	return append(part, apimodel.Maneuver{Type: apimodel.ManeuverTypeArrive, RouteProgressM: toM - fromM})
+}
+
+// omitHiddenRoadNames returns closures without the road names that are in allManeuvers but not in sharedManeuvers.
+func omitHiddenRoadNames(closures []apimodel.SeasonalClosure, allManeuvers, sharedManeuvers []apimodel.Maneuver) []apimodel.SeasonalClosure {
+	closures = slices.Clone(closures)
+	for index, closure := range closures {
+		hasSameRoad := func(maneuver apimodel.Maneuver) bool {
+			return closure.RoadName != nil && maneuver.RoadName != nil && *maneuver.RoadName == *closure.RoadName
+		}
+		if slices.ContainsFunc(allManeuvers, hasSameRoad) && !slices.ContainsFunc(sharedManeuvers, hasSameRoad) {
+			closures[index].RoadName = nil
+		}
+	}
+	return closures
 }

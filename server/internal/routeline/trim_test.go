@@ -65,6 +65,21 @@ func TestTrimmedManeuversNameNoRoadOfHiddenEnds(t *testing.T) {
 	assert.Equal(t, expected, sliceManeuvers(maneuvers, 600, 9100))
 }
 
+func TestTrimmedClosuresNameNoRoadOfHiddenEnds(t *testing.T) {
+	line := buildNorthboundLine(t, getRisingElevationM)
+	line.Maneuvers = []apimodel.Maneuver{
+		{Type: apimodel.ManeuverTypeDepart, RoadName: new("Home Lane")},
+		{Type: apimodel.ManeuverTypeRight, RouteProgressM: 5000, RoadName: new("Pass Road")},
+	}
+	line.SeasonalClosures = []apimodel.SeasonalClosure{{RoadName: new("Home Lane"), Period: new("Nov-Apr")}, {RoadName: new("Pass Road")}}
+	expected := []apimodel.SeasonalClosure{{Period: new("Nov-Apr")}, {RoadName: new("Pass Road")}}
+
+	actual, err := trimPrivateEnds(line, routeWithPrivacy)
+
+	require.NoError(t, err)
+	assert.Equal(t, expected, actual.SeasonalClosures)
+}
+
 func TestTrimContinuesWhileLineStaysBesideItsStart(t *testing.T) {
 	parkedJitter := slices.Repeat(geo.Line{home, home.Translate(10, 0)}, 100)
 	line, err := Build(slices.Concat(parkedJitter, buildNorthboundLine(t, getRisingElevationM).Geometry), nil)
