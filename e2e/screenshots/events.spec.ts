@@ -69,7 +69,7 @@ async function createPlannedEvent(apiUrl: string, accounts: TestAccount[]) {
   });
   for (const { api, user } of accounts.filter((_, index) => index !== 4)) {
     await eventsApi.reportReadiness(api, id, { storedEventVersion: version, acknowledgedEventVersion: version });
-    await eventsApi.setCheckIn(owner.api, id, { userId: user.id, isCheckedIn: true });
+    await eventsApi.setCheckIn(owner.api, { eventId: id, attendeeId: user.id, isCheckedIn: true });
   }
   await createComment(accounts[4].api, id, 'Is there room for ten cars at breakfast?');
   await createComment(accounts[5].api, id, 'Yes, they’re keeping the upper car park for us.');

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { Event, ReadinessReport, Rsvp, RsvpInput } from '@/domain/apiTypes';
-import { cancelRsvp, removeAttendee, reportReadiness, saveRsvp, setCheckIn, type CheckIn } from '@/services/api/events';
-import { getEventQueryKey } from '@/services/eventSync/eventSyncService';
+import { applyCheckIns, type CheckIn } from '@/domain/checkIn';
+import { cancelRsvp, removeAttendee, reportReadiness, saveRsvp } from '@/services/api/events';
+import { usePendingCheckInsStore } from '@/store/pendingCheckIns.store';
 import { logError } from '@/utils/logError';
 import { useEventMutation, type EventMutation } from './useEventMutation';
 import { useServices } from './useServices';
@@ -31,23 +33,13 @@ export function useReportReadiness(eventId: string): EventMutation<ReadinessRepo
   return useEventMutation(eventId, reportReadiness);
 }
 
-/** Updates optimistically, because an organizer checks in many cars in quick succession. */
-export function useSetCheckIn(eventId: string): EventMutation<CheckIn> {
-  const { api, queryClient } = useServices();
-  const queryKey = getEventQueryKey(eventId);
+/** Succeeds without a connection, because a meeting point often has none. */
+export function useSetCheckIn(): EventMutation<CheckIn> {
+  const { eventSync } = useServices();
+  return useMutation({ mutationFn: (checkIn) => eventSync.checkInQueue.addCheckIn(checkIn) });
+}
 
-  async function cacheCheckIn({ userId, isCheckedIn }: CheckIn): Promise<void> {
-    await queryClient.cancelQueries({ queryKey });
-    const event = queryClient.getQueryData<Event>(queryKey);
-    if (!event) return;
-    const attendees = event.attendees.map((rsvp) => (rsvp.user.id === userId ? { ...rsvp, isCheckedIn } : rsvp));
-    queryClient.setQueryData(queryKey, { ...event, attendees });
-  }
-
-  return useMutation({
-    mutationFn: (checkIn) => setCheckIn(api, eventId, checkIn),
-    onMutate: cacheCheckIn,
-    onSettled: (_result, error, { userId, isCheckedIn }) =>
-      cacheCheckIn({ userId, isCheckedIn: error ? !isCheckedIn : isCheckedIn }),
-  });
+export function useEventWithPendingCheckIns(event: Event): Event {
+  const checkIns = usePendingCheckInsStore((state) => state.checkIns);
+  return useMemo(() => applyCheckIns(event, checkIns), [event, checkIns]);
 }

@@ -13,11 +13,11 @@ export function CheckInButton({
   eventId: string;
   attendee: Rsvp;
 }): ReactNode {
-  const setCheckIn = useSetCheckIn(eventId);
+  const setCheckIn = useSetCheckIn();
 
   function toggleCheckIn(): void {
     playSelectionHaptic();
-    setCheckIn.mutate({ userId: user.id, isCheckedIn: !isCheckedIn });
+    setCheckIn.mutate({ eventId, attendeeId: user.id, isCheckedIn: !isCheckedIn });
   }
 
   return (

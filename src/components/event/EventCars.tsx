@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, Pill, SectionHeader, Separator, StatusMessage } from '@/components/ui';
 import type { Event, Rsvp } from '@/domain/apiTypes';
 import { canEditEvent } from '@/domain/event';
+import { useEventWithPendingCheckIns } from '@/hooks/rsvps';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { createStyleHook, radii, spacing } from '@/theme';
 import { AttendeeRow } from './AttendeeRow';
@@ -14,9 +15,16 @@ import { CheckInButton } from './CheckInButton';
 import { EventCarsHeader } from './EventCarsHeader';
 import { useSectionContentStyle } from './useSectionContentStyle';
 
-export function EventCars({ event, onRefresh }: { event: Event; onRefresh: () => Promise<unknown> }): ReactNode {
+export function EventCars({
+  event: cachedEvent,
+  onRefresh,
+}: {
+  event: Event;
+  onRefresh: () => Promise<unknown>;
+}): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const event = useEventWithPendingCheckIns(cachedEvent);
   const items = useMemo(() => buildAttendeeListItems(event), [event]);
   const [selection, setSelection] = useState<{ attendee: Rsvp; isOpen: boolean }>();
   const isEditable = canEditEvent(event);

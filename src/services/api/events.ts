@@ -11,6 +11,7 @@ import type {
   RunGroupsUpdate,
   StopsUpdate,
 } from '@/domain/apiTypes';
+import type { CheckIn } from '@/domain/checkIn';
 import type { BoundingBox } from '@/domain/geometry';
 import type { ApiClient } from './client';
 
@@ -83,11 +84,9 @@ export async function removeAttendee(api: ApiClient, eventId: string, userId: st
   await api.delete(`/events/${eventId}/attendees/${userId}`);
 }
 
-export interface CheckIn {
-  userId: string;
-  isCheckedIn: boolean;
-}
-
-export async function setCheckIn(api: ApiClient, eventId: string, { userId, isCheckedIn }: CheckIn): Promise<void> {
-  await api.request({ method: isCheckedIn ? 'PUT' : 'DELETE', url: `/events/${eventId}/attendees/${userId}/check-in` });
+export async function setCheckIn(api: ApiClient, { eventId, attendeeId, isCheckedIn }: CheckIn): Promise<void> {
+  await api.request({
+    method: isCheckedIn ? 'PUT' : 'DELETE',
+    url: `/events/${eventId}/attendees/${attendeeId}/check-in`,
+  });
 }

@@ -6,7 +6,7 @@ import { createTestAccount } from '@/testing/testAccount';
 import { createTestEvent, editTestEvent } from '@/testing/testEvent';
 import { createTestGroup } from '@/testing/testGroup';
 import { createFakeDevice, startServices } from '@/testing/testServices';
-import { cancelEvent, cancelRsvp, getEvent, saveRsvp } from '../api/events';
+import { cancelEvent, cancelRsvp, getEvent, reportReadiness, saveRsvp } from '../api/events';
 import { removeMember } from '../api/groups';
 
 async function startWithRsvp(carLimit?: number) {
@@ -14,6 +14,7 @@ async function startWithRsvp(carLimit?: number) {
   const group = await createTestGroup(organizer, [member]);
   const event = await createTestEvent(organizer, { groupId: group.id, carLimit });
   await saveRsvp(member.api, event.id);
+  await reportReadiness(member.api, event.id, { storedEventVersion: event.version });
   const device = createFakeDevice();
   const services = await startServices(device, member);
   await services.eventSync.syncEvents();
@@ -41,6 +42,15 @@ it('reports the stored version, but does not acknowledge the change', async () =
     async () => expect((await getEvent(organizer.api, event.id)).attendees[1].readiness).toEqual(expected),
     { timeout: 15_000 },
   );
+});
+
+it('updates the stored attendees, which change without a new version', async () => {
+  const { organizer, event, eventSync } = await startWithRsvp();
+  await cancelRsvp(organizer.api, event.id);
+
+  await eventSync.syncEvents();
+
+  expect((await eventSync.readEvent(event.id))?.attendees).toHaveLength(1);
 });
 
 it('moves the reminder to one hour before a new meeting time', async () => {

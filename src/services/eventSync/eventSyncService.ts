@@ -9,10 +9,14 @@ import { getEvent, listEvents, reportReadiness } from '../api/events';
 import { invalidateResources } from '../api/queryClient';
 import type { UserScopedService } from '../auth/userScopedService';
 import type { CoreServices } from '../coreServices';
+import { CheckInQueue } from './checkInQueue';
 import { buildReminders } from './eventReminders';
 import { EventStorage } from './eventStorage';
+import { logUnlessUnreachable } from './logUnlessUnreachable';
 
 const SYNC_INTERVAL_MS = 2 * 60_000;
+// RSVPs and the announcement change without a new version.
+const MAX_COPY_AGE_MS = 15 * 60_000;
 // A drive can run late. This is shorter than the retention of the phone numbers in an organizer's copy.
 const RETENTION_AFTER_END_MS = 24 * 60 * 60_000;
 
@@ -28,16 +32,24 @@ function shouldStoreEvent(event: Event): boolean {
 
 /** Keeps the events that the user has an RSVP to on the phone, with a reminder for each. */
 export class EventSyncService implements UserScopedService {
+  readonly checkInQueue: CheckInQueue;
   private storage: EventStorage | null = null;
   private unsubscribers: (() => void)[] = [];
   private readonly enqueue = createSerialQueue();
 
-  constructor(private readonly core: CoreServices) {}
+  constructor(private readonly core: CoreServices) {
+    this.checkInQueue = new CheckInQueue(core, async (eventId) => {
+      // The response to a poll that started before the check-ins would hide them.
+      await core.queryClient.cancelQueries({ queryKey: getEventQueryKey(eventId) });
+      await this.reloadEvent(eventId);
+    });
+  }
 
   async activate(userId: string): Promise<void> {
     const storage = new EventStorage(this.core.database, userId);
     this.storage = storage;
     await storage.loadEvents();
+    await this.checkInQueue.activate(userId);
     for (const event of storage.listEvents()) {
       if (shouldStoreEvent(event))
         this.core.queryClient.setQueryData(getEventQueryKey(event.id), event, { updatedAt: 0 });
@@ -59,6 +71,7 @@ export class EventSyncService implements UserScopedService {
     for (const unsubscribe of this.unsubscribers.splice(0)) unsubscribe();
     const { storage } = this;
     this.storage = null;
+    await this.checkInQueue.deactivate();
     await this.enqueue(async () => {
       await storage?.deleteAllEvents();
       await this.core.device.reminders.replaceReminders([]);
@@ -89,17 +102,12 @@ export class EventSyncService implements UserScopedService {
     if (!storage) return;
     const summaries = await this.listAttendedEvents();
     const outdatedEventIds = new Set([...summaries, ...storage.listEvents()].map((event) => event.id));
-    for (const { id, version, rsvpStatus, isCancelled } of summaries) {
-      const copy = storage.findEvent(id);
-      const isCurrent = copy ? copy.version === version && copy.rsvpStatus === rsvpStatus : isCancelled;
-      if (isCurrent && !(copy && isUnreported(copy, storage.userId))) outdatedEventIds.delete(id);
+    for (const summary of summaries) {
+      if (this.isCopyCurrent(storage, summary)) outdatedEventIds.delete(summary.id);
     }
     for (const eventId of outdatedEventIds) {
-      const event = await this.refreshEvent(eventId).catch((error: unknown) => {
-        if (!hasErrorStatus(error, 404)) throw error;
-      });
       if (storage !== this.storage) return;
-      this.core.queryClient.setQueryData(getEventQueryKey(eventId), event);
+      await this.reloadEvent(eventId);
     }
     if (outdatedEventIds.size > 0) invalidateResources(this.core.queryClient, ['events']);
     // The permission can have been granted in Settings since the last change.
@@ -112,9 +120,34 @@ export class EventSyncService implements UserScopedService {
   }
 
   private readonly startSync = (): void => {
-    if (focusManager.isFocused() && onlineManager.isOnline())
-      this.syncEvents().catch(logUnlessUnreachable('sync events'));
+    if (!focusManager.isFocused() || !onlineManager.isOnline()) return;
+    this.checkInQueue.sendCheckIns().catch(logUnlessUnreachable('send check-ins'));
+    this.syncEvents().catch(logUnlessUnreachable('sync events'));
   };
+
+  private isCopyCurrent(storage: EventStorage, summary: EventSummary): boolean {
+    const copy = storage.findEvent(summary.id);
+    if (!copy) return summary.isCancelled;
+    const fetchedAtMs = this.core.queryClient.getQueryState(getEventQueryKey(copy.id))?.dataUpdatedAt ?? 0;
+    return (
+      copy.version === summary.version &&
+      copy.rsvpStatus === summary.rsvpStatus &&
+      copy.goingCount === summary.goingCount &&
+      Date.now() - fetchedAtMs < MAX_COPY_AGE_MS &&
+      !isUnreported(copy, storage.userId)
+    );
+  }
+
+  /** refreshEvent, which also updates the query cache. A 404 only deletes the stored copy. */
+  private async reloadEvent(eventId: string): Promise<void> {
+    const { storage } = this;
+    try {
+      const event = await this.refreshEvent(eventId);
+      if (storage === this.storage) this.core.queryClient.setQueryData(getEventQueryKey(eventId), event);
+    } catch (error) {
+      if (!hasErrorStatus(error, 404)) throw error;
+    }
+  }
 
   private async listAttendedEvents(cursor?: string): Promise<EventSummary[]> {
     const { items, nextCursor } = await listEvents(this.core.api, 'attending', cursor);
@@ -153,13 +186,6 @@ export class EventSyncService implements UserScopedService {
 /** Whether the server did not yet know, when it sent event, that userId holds this version. */
 function isUnreported(event: Event, userId: string): boolean {
   return findRsvp(event, userId)?.readiness?.hasCurrentVersion === false;
-}
-
-/** An unreachable server is expected, and the next sync retries. */
-function logUnlessUnreachable(operationName: string): (error: unknown) => void {
-  return (error) => {
-    if (!hasErrorStatus(error, null)) logError(operationName)(error);
-  };
 }
 
 export function createEventSyncService(core: CoreServices): EventSyncService {
