@@ -24,7 +24,7 @@ export function buildLocationActions(services: AppServices, location: SimulatedL
     location.driveAlong((await fetchRegion(services.device.apiBaseUrl)).sampleLoop, CONVOY_SPEED_KMH);
   }
 
-  async function driveWithConvoy(): Promise<void> {
+  function driveWithConvoy(): void {
     const client = services.liveDrive.getClient();
     const participation = client?.getParticipation();
     if (!client || !participation?.plan?.route || participation.admission !== 'admitted') {
@@ -34,7 +34,6 @@ export function buildLocationActions(services: AppServices, location: SimulatedL
     const progressM = chooseConvoyProgressM(participation);
     const remainingPoints = route.points.slice(findSegmentIndex(route, progressM) + 1);
     location.driveAlong([getPointAtProgress(route, progressM), ...remainingPoints], CONVOY_SPEED_KMH);
-    await location.skipSeconds(1);
     client.startSharing();
   }
 
