@@ -82,14 +82,17 @@ export function useGroup(groupId: string): UseQueryResult<Group> {
   });
 }
 
-/** Updates groupId, or creates a group if it is undefined. */
-export function useSaveGroup(groupId: string | undefined): UseMutationResult<Group, Error, GroupValues> {
+/** Updates groupId, or creates a group if it is undefined. Retries with one requestId create one group. */
+export function useSaveGroup(
+  groupId: string | undefined,
+  requestId: string,
+): UseMutationResult<Group, Error, GroupValues> {
   const { api } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (values) =>
       groupId === undefined
-        ? groupsApi.createGroup(api, { ...values, coverUrl: values.coverUrl ?? undefined })
+        ? groupsApi.createGroup(api, { ...values, requestId, coverUrl: values.coverUrl ?? undefined })
         : groupsApi.updateGroup(api, groupId, values),
     onSuccess: (group) => queryClient.setQueryData(['groups', 'detail', group.id], group),
     meta: { hasInlineError: true, invalidates: membershipResources },

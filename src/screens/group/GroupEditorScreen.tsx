@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { CoverField, FormScreen, FormTextField, Notice, QueryScreen } from '@/components/ui';
 import { RadioField, type RadioOption } from '@/components/ui/RadioField';
@@ -49,8 +50,9 @@ function ExistingGroupEditor({ groupId, onSaved }: { groupId: string; onSaved: (
 }
 
 function GroupEditor({ group, onSaved }: { group?: Group; onSaved: (group: Group) => void }): ReactNode {
-  const { id = '', name = '', description = '', privacy = 'private', coverUrl = null } = group ?? {};
-  const saveGroup = useSaveGroup(group?.id);
+  const [requestId] = useState(randomUUID);
+  const { id = requestId, name = '', description = '', privacy = 'private', coverUrl = null } = group ?? {};
+  const saveGroup = useSaveGroup(group?.id, requestId);
   const form = useForm({ resolver: yupResolver(groupSchema), defaultValues: { name, description, privacy, coverUrl } });
   const { control } = form;
   const { field: coverField } = useController({ control, name: 'coverUrl' });

@@ -1,6 +1,7 @@
 export const eventErrorMessages: Record<string, string> = {
   event_version_conflict:
     'Another organizer just changed this event. Your edits are still here: check them and save again.',
+  event_already_created: 'Your first try went through, so its group is fixed. Find it in the Events tab.',
   event_cancelled: 'This event has been cancelled.',
   event_ended: 'This event is over.',
   event_has_no_route: 'This event no longer has a route.',

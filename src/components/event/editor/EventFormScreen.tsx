@@ -14,9 +14,11 @@ interface EventFormScreenProps extends PropsWithChildren {
   submission: FormSubmission;
   /** Undefined for a new event. */
   event?: Event;
+  /** Selects the default cover. */
+  coverId: string;
 }
 
-export function EventFormScreen({ form, submission, event, children }: EventFormScreenProps): ReactNode {
+export function EventFormScreen({ form, submission, event, coverId, children }: EventFormScreenProps): ReactNode {
   const {
     control,
     formState: { errors },
@@ -30,7 +32,7 @@ export function EventFormScreen({ form, submission, event, children }: EventForm
       submitLabel={event ? 'Save changes' : 'Create event'}
       submission={{ ...submission, errorMessage: submission.errorMessage ?? pickerError?.message }}
     >
-      <CoverField cover={{ id: event?.id ?? '', coverUrl: cover.value }} onChange={cover.onChange} />
+      <CoverField cover={{ id: coverId, coverUrl: cover.value }} onChange={cover.onChange} />
       <FormTextField control={control} name="title" label="Title" placeholder="Saturday breakfast run" />
       <MeetingPointFields form={form} isNew={!event} />
       <RouteField control={control} />

@@ -47,7 +47,7 @@ export function ExistingEventForm({ event, onSaved }: { event: Event; onSaved: (
 
   const hiddenCount = event.attendees.length - MAX_ATTENDEE_ROW_COUNT;
   return (
-    <EventFormScreen form={form} submission={submission} event={event}>
+    <EventFormScreen form={form} submission={submission} event={event} coverId={event.id}>
       <SectionHeader title={formatCount(event.attendees.length, 'RSVP')} />
       <RowGroup>
         <ListRow

@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type { Event } from '@/domain/apiTypes';
 import { useCreateEvent } from '@/hooks/events';
@@ -18,10 +19,11 @@ interface NewEventFormProps {
 
 export function NewEventForm({ defaultValues, sourceEventId, onCreated }: NewEventFormProps): ReactNode {
   const createEvent = useCreateEvent();
+  const [requestId] = useState(randomUUID);
   const form = useForm<EventValues>({ resolver: yupResolver(eventSchema), defaultValues });
   const submission = useFormSubmit(form, async (values) =>
-    onCreated(await createEvent.mutateAsync({ ...buildEventInput(values), sourceEventId })),
+    onCreated(await createEvent.mutateAsync({ ...buildEventInput(values), requestId, sourceEventId })),
   );
   useDiscardGuard(form.formState);
-  return <EventFormScreen form={form} submission={submission} />;
+  return <EventFormScreen form={form} submission={submission} coverId={requestId} />;
 }
