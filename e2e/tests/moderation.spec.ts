@@ -1,3 +1,4 @@
+import { createTestEvent } from '@/testing/testEvent';
 import { createTestGroup } from '@/testing/testGroup';
 import { expect, test } from '../support/fixtures';
 import { createTestAccounts } from '../support/groups';
@@ -23,4 +24,17 @@ test('a driver reports a group to the operator and blocks its owner', async ({ o
   await app.pressButton('Block');
   await app.pressDialogButton('Block');
   await expect(app.getButton('Unblock')).toBeVisible();
+});
+
+test('a driver reports an event that has no group', async ({ openApp, apiServer }) => {
+  const [creator, reporter] = await createTestAccounts('Rex Dalton', 'Mia Rossi');
+  const event = await createTestEvent(creator);
+  const app = await openApp(reporter, `/e/${event.id}`);
+
+  await app.pressButton('More');
+  await app.pressButton('Report event');
+  await app.page.getByRole('radio', { name: 'Dangerous or illegal driving' }).click();
+  await app.pressButton('Send report');
+
+  await waitForMail(apiServer.mailDirectory, 'operator@camber.example', new RegExp(`Reported event: ${event.id}`));
 });

@@ -24,7 +24,7 @@ export function AttendeeSheet({
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Remove ${user.displayName}?`,
-      message: `Their RSVP to ${event.title} is cancelled. Camber doesn’t tell them, so let them know.`,
+      message: `Their RSVP to ${event.title} is cancelled, and Camber tells them.`,
       confirmLabel: 'Remove',
       isDestructive: true,
     });

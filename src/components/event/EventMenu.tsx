@@ -45,6 +45,13 @@ export function EventMenu({
           tone: 'purple',
           onPress: () => navigation.navigate('EventEditor', { sourceEventId: event.id }),
         },
+        !event.isOrganizer && {
+          title: 'Report event',
+          icon: 'flag-outline',
+          tone: 'neutral',
+          onPress: () =>
+            navigation.navigate('Report', { targetType: 'event', targetId: event.id, targetName: event.title }),
+        },
         isEditable && {
           title: 'Cancel event',
           icon: 'close-circle-outline',

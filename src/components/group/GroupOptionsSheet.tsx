@@ -43,10 +43,13 @@ export function GroupOptionsSheet({ group, ...sheetProps }: ModalSheetProps & { 
   }
 
   async function deleteGroup(): Promise<void> {
+    const eventsText =
+      group.privacy === 'public'
+        ? 'Its public events stay open to anyone with their link.'
+        : 'Its events stay with their creators and the drivers who are going.';
     const isConfirmed = await requestConfirmation({
       title: `Delete ${group.name}?`,
-      message:
-        'The group is deleted for everyone and any live drive ends. Its events stay with their creators and the drivers who are going. This can’t be undone.',
+      message: `The group is deleted for everyone and any live drive ends. ${eventsText} This can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

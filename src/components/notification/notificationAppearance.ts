@@ -26,6 +26,7 @@ export function getNotificationAppearance({ kind, subject, actor }: Notification
     event_changed: { icon: 'create-outline', tone: 'warning', title: `${subject} has changed` },
     event_cancelled: { icon: 'close-circle-outline', tone: 'error', title: `${subject} is cancelled` },
     waitlist_promoted: { icon: 'checkmark-circle-outline', tone: 'success', title: `You’re going to ${subject}` },
+    attendee_removed: { icon: 'person-remove-outline', tone: 'error', title: `You were removed from ${subject}` },
     announcement: { icon: 'megaphone-outline', tone: 'purple', title: `Announcement for ${subject}` },
     live_drive_started: { icon: 'navigate-outline', tone: 'success', title: `Live drive started: ${subject}` },
   };
