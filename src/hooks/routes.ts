@@ -60,8 +60,8 @@ function useRouteMutation<Input>(
   });
 }
 
-export function useCreateRoute({ hasInlineError = false } = {}): UseMutationResult<Route, Error, RouteInput> {
-  return useRouteMutation(routesApi.createRoute, hasInlineError);
+export function useCreateRoute(): UseMutationResult<Route, Error, RouteInput> {
+  return useRouteMutation(routesApi.createRoute);
 }
 
 export function useCopyRoute(): UseMutationResult<Route, Error, string> {

@@ -6,9 +6,13 @@ const target: MapCamera = { center: [42, 1], zoom: 11 };
 const movedViewport: MapViewport = { center: [43, 2], zoom: 9, bounds: [1, 42, 3, 44] };
 
 function renderMovedCamera() {
-  const hook = renderHook((props) => useMovableCamera(props.target, props.bottomInset).cameraProps, {
-    initialProps: { target, bottomInset: 200 },
-  });
+  const hook = renderHook(
+    (props: { target: MapCamera; bottomInset: number }) =>
+      useMovableCamera(props.target, props.bottomInset).cameraProps,
+    {
+      initialProps: { target, bottomInset: 200 },
+    },
+  );
   act(() => {
     hook.result.current.onGesture?.();
     hook.result.current.onViewportChange?.(movedViewport);

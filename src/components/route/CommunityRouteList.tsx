@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FilterChip, HorizontalScroller, PagedList, type Segment } from '@/components/ui';
+import { FilterChip, HorizontalScroller, PagedList, StatusMessage, type Segment } from '@/components/ui';
 import type { RouteOrder } from '@/domain/apiTypes';
 import { useLocationAccess, useUserPosition } from '@/hooks/location';
 import { useCommunityRoutes } from '@/hooks/routes';
@@ -34,6 +34,15 @@ export function CommunityRouteList(): ReactNode {
             <FilterChip key={value} label={label} isSelected={value === order} onPress={() => chooseOrder(value)} />
           ))}
         </HorizontalScroller>
+      }
+      skeleton={
+        order === 'nearest' && !userPosition ? (
+          <StatusMessage
+            icon="navigate-outline"
+            title="Looking for your location"
+            message="Meanwhile, try Curviest or Newest."
+          />
+        ) : undefined
       }
       empty={{
         icon: 'earth',

@@ -5,11 +5,13 @@ import type { Route } from '@/domain/apiTypes';
 import { useBlockUser } from '@/hooks/moderation';
 import { useDeleteRoute } from '@/hooks/routes';
 import { requestConfirmation, showSuccessToast } from '@/services/feedback';
+import { useOpenRouteRename } from './useOpenRouteRename';
 
 export function RouteMenu({ route, ...sheetProps }: ModalSheetProps & { route: Route }): ReactNode {
   const navigation = useNavigation();
   const blockUser = useBlockUser();
   const deleteRoute = useDeleteRoute();
+  const openRename = useOpenRouteRename(route);
   const { name } = route.line;
 
   async function confirmDeletion(): Promise<void> {
@@ -29,11 +31,7 @@ export function RouteMenu({ route, ...sheetProps }: ModalSheetProps & { route: R
   }
 
   const ownerOptions: SheetOption[] = [
-    {
-      icon: 'create-outline',
-      title: 'Rename',
-      onPress: () => navigation.navigate('RouteRename', { routeId: route.id, name }),
-    },
+    { icon: 'create-outline', title: 'Rename', onPress: openRename },
     { icon: 'trash-outline', title: 'Delete route', isDestructive: true, onPress: confirmDeletion },
   ];
   const viewerOptions: SheetOption[] = [

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ListRow, RowGroup, SectionHeader, SwitchRow, Typography } from '@/components/ui';
 import type { Route, RoutePrivacy } from '@/domain/apiTypes';
 import { useUpdateRoute } from '@/hooks/routes';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
+import { useOpenRouteRename } from './useOpenRouteRename';
 
 const trimLengthsByUnit = { km: '500 m to 1 km', mi: '0.3 to 0.6 mi' };
 
@@ -12,7 +12,7 @@ function describeEnd(isPublic: boolean): string {
 }
 
 export function RouteSharingSection({ route, privacy }: { route: Route; privacy: RoutePrivacy }): ReactNode {
-  const navigation = useNavigation();
+  const openRename = useOpenRouteRename(route);
   const unit = useDistanceUnit();
   const { mutate, isPending, variables } = useUpdateRoute(route.id);
   const { isPublic, isStartPublic, isEndPublic } = {
@@ -53,8 +53,8 @@ export function RouteSharingSection({ route, privacy }: { route: Route; privacy:
             icon="text-outline"
             tone="warning"
             title={`Others see “${privacy.sharedName}”`}
-            subtitle="The file’s name may hold an address. Tap to rename."
-            onPress={() => navigation.navigate('RouteRename', { routeId: route.id, name: route.line.name })}
+            subtitle="Your own name for it stays private"
+            onPress={openRename}
           />
         )}
       </RowGroup>

@@ -8,14 +8,17 @@ import { MAX_VIA_POINT_COUNT, type RouteRequest } from '@/utils/routeRequest';
 
 export interface RouteRequestProps {
   request: RouteRequest;
+  hasUserPosition: boolean;
   onChange: (changes: Partial<RouteRequest>) => void;
 }
 
 /** The start, the via points and the destination, in driving order. */
-export function RequestLocations({ request, onChange }: RouteRequestProps): ReactNode {
+export function RequestLocations({ request, hasUserPosition, onChange }: RouteRequestProps): ReactNode {
   const { mode, start, viaPoints, destination } = request;
   const searchLocation = useLocationSearch();
-  const isStartMissing = useLocationAccess().permission === 'denied' && !start;
+  const { permission } = useLocationAccess();
+  const isStartMissing = !start && (permission === 'denied' || permission === 'undetermined');
+  const startName = start?.name ?? (hasUserPosition ? 'Your location' : 'Looking for your location…');
 
   async function chooseLocation(
     pickerTitle: string,
@@ -30,7 +33,7 @@ export function RequestLocations({ request, onChange }: RouteRequestProps): Reac
       <ListRow
         icon={start ? 'flag' : 'navigate'}
         tone="success"
-        title={isStartMissing ? 'Choose a start' : (start?.name ?? 'Your location')}
+        title={isStartMissing ? 'Choose a start' : startName}
         titleColor={isStartMissing ? 'primary' : 'text'}
         subtitle={mode === 'loop' ? 'Start and finish' : 'Start'}
         trailing={

@@ -9,13 +9,13 @@ import { RequestLocations, type RouteRequestProps } from './RequestLocations';
 
 const modeSegments = (['loop', 'p2p'] as const).map((value) => ({ value, label: routeModeLabels[value] }));
 
-export function RouteRequestForm({ request, onChange }: RouteRequestProps): ReactNode {
+export function RouteRequestForm({ request, hasUserPosition, onChange }: RouteRequestProps): ReactNode {
   const unit = useDistanceUnit();
   return (
     <>
       <SegmentedControl segments={modeSegments} value={request.mode} onChange={(mode) => onChange({ mode })} />
       {!request.start && <LocationAccessNotice purpose="start from here" />}
-      <RequestLocations request={request} onChange={onChange} />
+      <RequestLocations request={request} hasUserPosition={hasUserPosition} onChange={onChange} />
       {request.mode === 'loop' ? (
         <RangeField
           label="Distance"

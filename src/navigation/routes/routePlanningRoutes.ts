@@ -20,7 +20,7 @@ export type RoutePlanningParamList = {
   RouteDetail: { routeId: string };
   RouteGenerator: { start?: NamedLocation; destination?: NamedLocation; requestId?: number } | undefined;
   RouteMap: { routeId: string };
-  RouteRename: { routeId: string; name: string };
+  RouteRename: { routeId: string; name: string; sharedName: string; isNameShared: boolean };
   Routes: undefined;
   Subscription: undefined;
 };

@@ -108,7 +108,7 @@ export function RouteGeneratorScreen({ navigation, route: { params = {} } }: Scr
               action={{ label: 'Show', onPress: () => setRequest(result.request) }}
             />
           )}
-          <RouteRequestForm request={request} onChange={changeRequest} />
+          <RouteRequestForm request={request} hasUserPosition={userPosition !== null} onChange={changeRequest} />
         </>
       )}
     </GeneratorLayout>

@@ -1,8 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { object, string } from 'yup';
-import { FormScreen, FormTextField } from '@/components/ui';
+import { Controller, useForm } from 'react-hook-form';
+import { boolean, object, string } from 'yup';
+import { FormScreen, FormTextField, RowGroup, SwitchRow } from '@/components/ui';
 import { useUpdateRoute } from '@/hooks/routes';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -15,13 +15,15 @@ const renameSchema = object({
     .trim()
     .required('Give the route a name.')
     .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+  isNameShared: boolean().required(),
 });
 
 export function RouteRenameScreen({ navigation, route: { params } }: ScreenProps<'RouteRename'>): ReactNode {
-  const updateRoute = useUpdateRoute(params.routeId, { hasInlineError: true });
-  const form = useForm({ resolver: yupResolver(renameSchema), defaultValues: { name: params.name } });
-  const submission = useFormSubmit(form, async (values) => {
-    await updateRoute.mutateAsync(values);
+  const { routeId, sharedName, ...defaultValues } = params;
+  const updateRoute = useUpdateRoute(routeId, { hasInlineError: true });
+  const form = useForm({ resolver: yupResolver(renameSchema), defaultValues });
+  const submission = useFormSubmit(form, async ({ name, isNameShared }) => {
+    await updateRoute.mutateAsync({ name, ...(isNameShared && { sharedName: name }) });
     navigation.goBack();
   });
   useDiscardGuard(form.formState);
@@ -33,10 +35,25 @@ export function RouteRenameScreen({ navigation, route: { params } }: ScreenProps
         control={form.control}
         name="name"
         label="Name"
-        hint="Everyone you share the route with sees this name."
         returnKeyType="done"
         onSubmitEditing={submission.submit}
       />
+      <RowGroup>
+        <Controller
+          control={form.control}
+          name="isNameShared"
+          render={({ field: { value, onChange } }) => (
+            <SwitchRow
+              icon="earth"
+              tone="success"
+              title="Show this name to others"
+              subtitle={value ? 'Leave your address out of it' : `They see “${sharedName}”`}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      </RowGroup>
     </FormScreen>
   );
 }

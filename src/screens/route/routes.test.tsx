@@ -1,10 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { createRoute } from '@/services/api/routes';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createRoute, getRoute } from '@/services/api/routes';
 import { buildLiveSocketUrl, startLiveDrive } from '@/services/api/liveDrives';
 import { ApiError } from '@/services/api/client';
 import { unavailableBilling, type BillingService } from '@/services/device/billing';
 import { useLiveDriveStore } from '@/store/liveDrive.store';
-import { pressButton, renderApp } from '@/testing/renderApp';
+import { fillField, pressButton, renderApp } from '@/testing/renderApp';
 import { createTestAccount, type TestAccount } from '@/testing/testAccount';
 import { createTestGroup } from '@/testing/testGroup';
 import { createFakeDevice } from '@/testing/testServices';
@@ -23,8 +23,8 @@ function createValleyRoute({ api }: TestAccount) {
   return createRoute(api, {
     name: 'Valley road',
     geometry: [
-      [42.5, 1.5],
-      [42.6, 1.5],
+      [40, 1.5],
+      [40.1, 1.5],
     ],
   });
 }
@@ -47,6 +47,12 @@ async function renderAppInRegion(account: TestAccount) {
   const device = createFakeDevice();
   device.location.position = (await account.api.get('/basemap/region')).data.sampleLoop[0];
   return (await renderApp(account, device)).services;
+}
+
+async function renderAppWithoutPosition() {
+  const device = createFakeDevice();
+  jest.spyOn(device.location, 'watchPosition').mockReturnValue(() => undefined);
+  await renderApp(await createTestAccount('Alex Morgan'), device);
 }
 
 it('explains on the Paywall each purchase that does not end in Pro', async () => {
@@ -79,6 +85,42 @@ it('counts a generation once when its response is lost and the user retries', as
   await pressButton('Generate from here');
 
   expect(await screen.findByText('2 free generations left')).toBeOnTheScreen();
+});
+
+it.each([
+  { isNameShared: false, expected: 'Scenic drive' },
+  { isNameShared: true, expected: 'Lakeside run' },
+])('shares a new name only if its switch is on: $isNameShared', async ({ isNameShared, expected }) => {
+  const account = await createTestAccount('Alex Morgan');
+  const { id } = await createValleyRoute(account);
+  await renderApp(account);
+  await pressButton('Browse routes');
+  await pressButton(/Valley road/);
+  await pressButton(/Others see “/);
+  await fillField('Name', 'Lakeside run');
+  if (isNameShared) fireEvent(screen.getByLabelText('Show this name to others'), 'valueChange', true);
+
+  await pressButton('Save');
+
+  await screen.findAllByText('Lakeside run');
+  expect((await getRoute(account.api, id)).privacy?.sharedName).toBe(expected);
+});
+
+it('explains in the generator that the phone has no position yet', async () => {
+  await renderAppWithoutPosition();
+
+  await pressButton('Generate route');
+
+  expect(await screen.findByText('Looking for your location…')).toBeOnTheScreen();
+});
+
+it('explains under Near me that the phone has no position yet', async () => {
+  await renderAppWithoutPosition();
+  await pressButton('Browse routes');
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Community' }));
+
+  expect(await screen.findByText('Looking for your location')).toBeOnTheScreen();
 });
 
 it('renders only the map layer of the Map tab for a position frame', async () => {

@@ -14,7 +14,7 @@ export const routeErrorMessages: Record<string, string> = {
   route_quota_exceeded: 'You’ve used this week’s 3 free routes.',
   no_road_data: 'Route generation isn’t available yet. You can still import a GPX file or record a drive.',
   outside_coverage: 'That’s outside the area Camber has roads for. Choose another place, or import a GPX file.',
-  no_loop_found: 'There’s no good loop of that length here. Try another distance or start.',
+  no_loop_found: 'There’s no good loop of that length here. Try another distance, start or via point.',
   no_route_found: 'No route joins those places. Move one of them and try again.',
   generator_busy: 'Lots of drivers are planning right now. Try again in a moment.',
   candidate_expired: 'These suggestions have expired. Generate them again.',
