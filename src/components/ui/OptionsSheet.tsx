@@ -20,24 +20,25 @@ interface OptionsSheetProps extends ModalSheetProps {
 
 /** A menu of actions or choices, which closes when one is pressed. */
 export function OptionsSheet({ options, ...sheetProps }: OptionsSheetProps): ReactNode {
+  function renderOption({ isDestructive, isSelected, onPress, ...rowProps }: SheetOption, index: number): ReactNode {
+    return (
+      <ListRow
+        key={index}
+        {...rowProps}
+        {...(isDestructive && { tone: 'error', titleColor: 'error' })}
+        trailing={isSelected ? <Icon name="checkmark-circle" color="primary" size={24} /> : null}
+        onPress={() => {
+          sheetProps.onClose();
+          onPress();
+        }}
+      />
+    );
+  }
+
+  // The indexes count the false entries, so that an option that appears during a press does not take over its row.
   return (
     <ModalSheet {...sheetProps}>
-      <RowGroup>
-        {options
-          .filter((option) => option !== false)
-          .map(({ isDestructive, isSelected, onPress, ...rowProps }, index) => (
-            <ListRow
-              key={index}
-              {...rowProps}
-              {...(isDestructive && { tone: 'error', titleColor: 'error' })}
-              trailing={isSelected ? <Icon name="checkmark-circle" color="primary" size={24} /> : null}
-              onPress={() => {
-                sheetProps.onClose();
-                onPress();
-              }}
-            />
-          ))}
-      </RowGroup>
+      <RowGroup>{options.map((option, index) => option && renderOption(option, index))}</RowGroup>
     </ModalSheet>
   );
 }
