@@ -86,8 +86,8 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
         camera={camera}
         sources={[
           { id: 'lines', features: lineFeatures, layers: lineLayers, onFeaturePress: props.onLinePress },
-          { id: 'userLocation', features: userLocationFeatures, layers: userLocationLayers },
           { id: 'vehicles', features: vehicleFeatures, layers: vehicleLayers, onFeaturePress: props.onVehiclePress },
+          { id: 'userLocation', features: userLocationFeatures, layers: userLocationLayers },
         ]}
         markers={markers.map(({ id, position, anchor = 'center', content }) => ({
           id,

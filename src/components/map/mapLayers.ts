@@ -51,7 +51,7 @@ export const vehicleLayers: RendererLayer[] = [
     },
   },
   {
-    // As the top symbol layer it is placed first, so a label that would cover another car is hidden.
+    // As the higher symbol layer it is placed first, so a label that would cover another car is hidden.
     id: 'vehicle-initials',
     type: 'symbol',
     style: {
@@ -95,6 +95,7 @@ export const userLocationLayers: RendererLayer[] = [
       iconRotate: ['get', 'headingDeg'],
       iconRotationAlignment: 'map',
       iconAllowOverlap: true,
+      iconIgnorePlacement: true,
       iconOpacity: ['case', ['get', 'hasHeading'], 1, 0],
     },
   },
