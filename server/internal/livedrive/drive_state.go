@@ -61,8 +61,11 @@ func loadDriveState(ctx context.Context, queries *database.Queries, driveID uuid
 		return nil, errNoAccess
 	}
 	drive := drives[0]
-	if drive.EndedAt != nil || drive.EventCancelledAt != nil || (drive.GroupID == nil && drive.EventID == nil) {
+	if drive.EndedAt != nil || (drive.GroupID == nil && drive.EventID == nil) {
 		return nil, errEnded
+	}
+	if drive.EventCancelledAt != nil {
+		return nil, errEventCancelled
 	}
 	state := &driveState{drive: drive, participants: map[uuid.UUID]participant{}, hiddenUsers: map[uuid.UUID]userSet{}}
 	ineligibleUserIDs, err := state.loadParticipants(ctx, queries)

@@ -92,6 +92,17 @@ func TestSummaryAccountsForEveryCar(t *testing.T) {
 	assert.Empty(t, fixture.getOutcomesByName(t, fixture.server.SignUp(t, "Non-member")))
 }
 
+func TestCancellingEventDoesNotMarkReachableCarsAsStale(t *testing.T) {
+	t.Parallel()
+	fixture := newEventDrive(t)
+	fixture.memberSocket.exchangeFrames(t, buildPositionFrame(42))
+
+	fixture.starter.Send(t, http.MethodPost, "/events/"+fixture.eventID.String()+"/cancel", nil).RequireSuccess(t)
+
+	expected := map[string]apimodel.LiveDriveOutcome{"Alex": "stillDriving", "Priya": "stillDriving"}
+	assert.Equal(t, expected, fixture.getOutcomesByName(t, fixture.starter))
+}
+
 func TestJoiningAgainKeepsFinish(t *testing.T) {
 	t.Parallel()
 	fixture := newEventDrive(t)

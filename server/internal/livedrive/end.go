@@ -24,19 +24,23 @@ func (s *Service) EndDrive(ctx context.Context, userID, driveID uuid.UUID) error
 }
 
 func (s *Service) endDrive(ctx context.Context, driveID uuid.UUID) error {
+	return s.changeDrive(ctx, driveID, func(ctx context.Context, queries *database.Queries) error {
+		return s.saveDriveEnd(ctx, queries, driveID)
+	})
+}
+
+func (s *Service) saveDriveEnd(ctx context.Context, queries *database.Queries, driveID uuid.UUID) error {
 	outcomes := database.FinalizeParticipantsParams{LiveDriveID: driveID}
 	if room := s.rooms.findRoom(driveID); room != nil {
 		outcomes.ReachableUserIds = room.listReachableUserIDs()
 	}
-	return s.changeDrive(ctx, driveID, func(ctx context.Context, queries *database.Queries) error {
-		if err := queries.EndLiveDrive(ctx, database.EndLiveDriveParams{ID: driveID, EndedAt: s.clock.Now()}); err != nil {
-			return err
-		}
-		if err := queries.FinalizeParticipants(ctx, outcomes); err != nil {
-			return err
-		}
-		return queries.DeleteDriverAlerts(ctx, driveID)
-	})
+	if err := queries.EndLiveDrive(ctx, database.EndLiveDriveParams{ID: driveID, EndedAt: s.clock.Now()}); err != nil {
+		return err
+	}
+	if err := queries.FinalizeParticipants(ctx, outcomes); err != nil {
+		return err
+	}
+	return queries.DeleteDriverAlerts(ctx, driveID)
 }
 
 // endExpiredDrives ends the drives that are too old or idle, and those of a cancelled event or a deleted group.

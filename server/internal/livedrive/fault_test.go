@@ -2,14 +2,41 @@ package livedrive_test
 
 import (
 	"bytes"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"camber/server/internal/apimodel"
 	"camber/server/internal/broadcast"
 )
+
+func TestBlockedLoadOfOneDriveDoesNotDelayRemovalFromAnother(t *testing.T) {
+	t.Parallel()
+	eventDrive := newEventDrive(t)
+	groupDrive := driveFixture{drive: startDrive(t, eventDrive.starter, apimodel.LiveDriveInput{GroupID: &eventDrive.groupID})}
+	groupDriveSocket, _ := groupDrive.joinDrive(t, eventDrive.member)
+	transaction, err := eventDrive.server.DB.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	_, err = transaction.Exec(t.Context(), "SELECT FROM live_drive_participants WHERE live_drive_id = $1 FOR UPDATE", eventDrive.drive.ID)
+	require.NoError(t, err)
+	require.NoError(t, groupDriveSocket.SetReadDeadline(time.Now().Add(frameTimeout)))
+
+	var removal sync.WaitGroup
+	removal.Go(func() { eventDrive.starter.RemoveMember(t, eventDrive.groupID, eventDrive.member) })
+	var actual serverFrame
+	readError := groupDriveSocket.ReadJSON(&actual)
+	require.NoError(t, transaction.Rollback(t.Context()))
+	removal.Wait()
+
+	require.NoError(t, readError)
+	assertRefusal(t, "live_drive_removed", actual)
+	// This socket would be closed if the refusal had come only after the blocked load timed out.
+	assert.EqualValues(t, "update", eventDrive.starterSocket.receiveLastFrame(t).Type)
+}
 
 func TestOversizedFrameClosesOnlyItsSocket(t *testing.T) {
 	t.Parallel()

@@ -52,13 +52,9 @@ func (r *room) getState() *driveState {
 	return r.state
 }
 
-// isAffectedBy reports whether the room's state may be outdated after change.
+// isAffectedBy reports whether the room's state may be outdated after change. It requires loadMutex, because a load in
+// progress may have read its rows before the change was committed.
 func (r *room) isAffectedBy(change broadcast.Change) bool {
-	// A load in progress may have read its rows before the change was committed.
-	if !r.loadMutex.TryLock() {
-		return true
-	}
-	defer r.loadMutex.Unlock()
 	state := r.getState()
 	if state == nil {
 		return false

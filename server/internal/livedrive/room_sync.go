@@ -1,9 +1,11 @@
 package livedrive
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -27,12 +29,19 @@ func (s *Service) changeDrive(ctx context.Context, driveID uuid.UUID, change fun
 	return nil
 }
 
+// applyChange reloads the affected rooms concurrently, so that one slow load does not delay the other drives.
 func (s *Service) applyChange(ctx context.Context, change broadcast.Change) {
+	var waitGroup sync.WaitGroup
 	for _, room := range s.rooms.listRooms() {
-		if room.isAffectedBy(change) {
-			s.reloadDrive(ctx, room.driveID)
-		}
+		waitGroup.Go(func() {
+			room.loadMutex.Lock()
+			defer room.loadMutex.Unlock()
+			if room.isAffectedBy(change) {
+				s.loadRoom(ctx, room)
+			}
+		})
 	}
+	waitGroup.Wait()
 }
 
 // reloadDrive updates the drive's room, if it has one.
@@ -61,6 +70,10 @@ func (s *Service) loadRoom(ctx context.Context, room *room) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), databaseTimeout)
 	defer cancel()
 	state, err := loadDriveState(ctx, s.db.Queries, room.driveID)
+	if errors.Is(err, errEventCancelled) {
+		// Only the room knows which cars are reachable, so the end is saved before the room is removed.
+		err = cmp.Or(s.db.RunTransaction(ctx, func(queries *database.Queries) error { return s.saveDriveEnd(ctx, queries, room.driveID) }), err)
+	}
 	if err != nil {
 		s.logUnexpectedError(ctx, err)
 		s.rooms.removeRoom(room)

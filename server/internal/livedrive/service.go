@@ -24,6 +24,7 @@ const (
 
 var (
 	errEnded          = apperror.New(apperror.Gone, "live_drive_ended", "the live drive has ended")
+	errEventCancelled = apperror.New(apperror.Gone, "live_drive_ended", "the event of the live drive is cancelled")
 	errNoAccess       = apperror.New(apperror.NotFound, "not_found", "live drive not found")
 	errNotJoined      = apperror.New(apperror.Conflict, "live_drive_not_joined", "the connection is not in a live drive")
 	errRemoved        = apperror.New(apperror.Forbidden, "live_drive_removed", "the user was removed from the live drive")
