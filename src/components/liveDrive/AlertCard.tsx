@@ -7,7 +7,7 @@ import { fixedColors, floatingShadow, radii, sizes, spacing } from '@/theme';
 import { alertStyles, describeAlertOrigin } from './alertStyles';
 
 /** An alert at the size of the turn card. Its sender can clear it for everyone, and the others dismiss it. */
-export function AlertCard({ alert }: { alert: ActiveAlert }): ReactNode {
+export function AlertCard({ alert, isFloating }: { alert: ActiveAlert; isFloating?: boolean }): ReactNode {
   const { liveDrive } = useServices();
   const { title, icon, fillColor } = alertStyles[alert.type];
   // A hazard stays pinned for the cars behind after its sender has driven on.
@@ -19,7 +19,7 @@ export function AlertCard({ alert }: { alert: ActiveAlert }): ReactNode {
   }
 
   return (
-    <Row gap="md" style={[styles.card, { backgroundColor: fillColor }]}>
+    <Row gap="md" style={[styles.card, isFloating && styles.floating, { backgroundColor: fillColor }]}>
       <Icon name={icon} color="white" size={36} />
       <Column isFlexible accessible role="alert">
         <Typography variant={alert.type === 'regroup' ? 'title' : 'screenTitle'} color="white">
@@ -44,7 +44,8 @@ export function AlertCard({ alert }: { alert: ActiveAlert }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, borderRadius: radii.dialog, boxShadow: floatingShadow },
+  card: { padding: spacing.md },
+  floating: { borderRadius: radii.dialog, boxShadow: floatingShadow },
   button: {
     minWidth: sizes.drivingTarget,
     minHeight: sizes.drivingTarget,

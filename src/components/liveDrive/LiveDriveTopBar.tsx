@@ -1,23 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { MuteButton } from '@/components/guidance/MuteButton';
 import { TurnCard } from '@/components/guidance/TurnCard';
 import { Column, IconButton, Row } from '@/components/ui';
-import { listProminentAlerts, type ActiveAlert } from '@/domain/liveDrive/alerts';
-import type { Participation } from '@/domain/liveDrive/participation';
 import { useGuidanceStore } from '@/store/guidance.store';
-import { useLiveDriveStore } from '@/store/liveDrive.store';
 import { sizes, spacing } from '@/theme';
 import { AlertCard } from './AlertCard';
 import { useIsCompactLayout } from './useIsCompactLayout';
-
-/** Another driver's call for help outranks newer alerts. */
-function selectAlert(participation: Participation): ActiveAlert | undefined {
-  const alerts = listProminentAlerts(participation);
-  return alerts.find(({ type, isOwn }) => type === 'help' && !isOwn) ?? alerts.at(-1);
-}
+import { useProminentAlert } from './useProminentAlert';
 
 /** The turn card, with the newest alert or the map's top buttons below it. */
 export function LiveDriveTopBar({
@@ -28,14 +19,14 @@ export function LiveDriveTopBar({
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
   const hasGuidance = useGuidanceStore(({ guidance }) => guidance !== null);
-  const alert = useLiveDriveStore(useShallow(({ participation }) => participation && selectAlert(participation)));
+  const alert = useProminentAlert();
   return (
     <Column gap="sm" style={styles.bar}>
       <View onLayout={({ nativeEvent }) => onTurnCardHeightChange(nativeEvent.layout.height)}>
         {!(alert && isCompact) && <TurnCard />}
       </View>
       {alert ? (
-        <AlertCard alert={alert} />
+        <AlertCard alert={alert} isFloating />
       ) : (
         <Row style={styles.buttons}>
           <IconButton

@@ -1,8 +1,9 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useContext } from 'react';
 import type { BannerContent } from '@/components/shell/StatusBanner';
 import type { Participation } from '@/domain/liveDrive/participation';
 import { useLiveDriveStore } from '@/store/liveDrive.store';
+import { useIsOwnDriveOpen } from './useIsOwnDriveOpen';
 
 const banners = {
   sharing: { icon: 'radio-outline', tone: 'success', message: 'Sharing your location with this drive' },
@@ -16,13 +17,15 @@ const banners = {
     tone: 'warning',
     message: 'No connection · Others can’t see you move',
   },
+  disconnectedNotSharing: { icon: 'cloud-offline-outline', tone: 'warning', message: 'No connection · Not sharing' },
   noFix: { icon: 'locate-outline', tone: 'warning', message: 'No GPS · Others can’t see you move' },
 } satisfies Record<string, BannerContent>;
 
 function selectBanner({ admission, sharing, connectedAtMs, hasRecentFix }: Participation): BannerContent {
-  if (admission !== 'admitted') return banners[admission];
-  if (sharing.status !== 'sharing') return banners[sharing.status];
-  if (connectedAtMs === null) return banners.disconnected;
+  if (admission === 'requested') return banners.requested;
+  const status = admission === 'waiting' ? admission : sharing.status;
+  if (connectedAtMs === null) return status === 'sharing' ? banners.disconnected : banners.disconnectedNotSharing;
+  if (status !== 'sharing') return banners[status];
   return hasRecentFix ? banners.sharing : banners.noFix;
 }
 
@@ -31,11 +34,9 @@ export function useSharingBanner(): BannerContent | null {
   const container = useContext(NavigationContainerRefContext);
   const banner = useLiveDriveStore(({ participation }) => participation && selectBanner(participation));
   const liveDriveId = useLiveDriveStore(({ participation }) => participation?.drive.id);
-  const isDriveOpen = useSyncExternalStore(
-    useCallback((listener) => container?.addListener('state', listener) ?? (() => undefined), [container]),
-    () => container?.isReady() && container.getCurrentRoute()?.name === 'LiveDrive',
-  );
+  const isAdmitted = useLiveDriveStore(({ participation }) => participation?.admission === 'admitted');
+  const isOwnDriveOpen = useIsOwnDriveOpen();
   if (!banner) return null;
-  if (isDriveOpen) return { ...banner, isDark: true };
+  if (isOwnDriveOpen) return { ...banner, isDark: isAdmitted };
   return { ...banner, onPress: () => container?.navigate('LiveDrive', { liveDriveId }, { pop: true }) };
 }

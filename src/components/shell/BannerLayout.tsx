@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertBanner } from '@/components/liveDrive/AlertBanner';
 import { useSharingBanner } from '@/components/liveDrive/useSharingBanner';
 import { Column } from '@/components/ui';
 import { useIsOnline } from '@/hooks/connectivity';
@@ -27,6 +28,7 @@ export function BannerLayout({ children }: PropsWithChildren): ReactNode {
           <StatusBanner {...banner} topInset={insets.top} />
         </ThemeContext>
       )}
+      <AlertBanner />
       <SafeAreaInsetsContext value={screenInsets}>
         <Column isFlexible>{children}</Column>
       </SafeAreaInsetsContext>

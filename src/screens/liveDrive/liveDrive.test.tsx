@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ConvoyMap } from '@/components/liveDrive/ConvoyMap';
 import { ConvoySheet } from '@/components/liveDrive/ConvoySheet';
+import { StatusBanner } from '@/components/shell/StatusBanner';
 import { getEvent, listEvents, saveRsvp } from '@/services/api/events';
 import { approveMember, joinGroup } from '@/services/api/groups';
 import { listLiveDrives } from '@/services/api/liveDrives';
@@ -41,6 +42,12 @@ async function joinFakeDrive(server: FakeLiveServer) {
   act(() => server.flushFrames());
   await screen.findByLabelText('Leave');
   return app;
+}
+
+async function joinAsWaitingDriver(server: FakeLiveServer) {
+  await joinFakeDrive(server);
+  server.broadcastFrame({ type: 'waiting' });
+  act(() => server.flushFrames());
 }
 
 it('leads from sign-up through a group and an event to a live drive and its summary', async () => {
@@ -116,6 +123,39 @@ it('says in the banner when there is no fix or no connection', async () => {
   act(() => server.restartServer());
 
   expect(screen.getByText(/^No connection ·/)).toBeOnTheScreen();
+});
+
+it('keeps the app’s theme in the banner above the waiting screen', async () => {
+  await joinAsWaitingDriver(new FakeLiveServer());
+
+  expect(screen.UNSAFE_getByType(StatusBanner).props).toMatchObject({
+    message: 'Not sharing · Waiting to be let in',
+    isDark: false,
+  });
+});
+
+it('says in the banner that there is no connection while not sharing', async () => {
+  const server = new FakeLiveServer();
+  await joinAsWaitingDriver(server);
+
+  act(() => server.restartServer());
+
+  expect(screen.getByText('No connection · Not sharing')).toBeOnTheScreen();
+});
+
+it('shows an alert on another screen until it is dismissed', async () => {
+  const server = new FakeLiveServer();
+  const { client } = server.addDriver('Tom');
+  await joinFakeDrive(server);
+  await pressButton('Minimize');
+
+  client.raiseAlert('alert', 'help');
+  act(() => server.flushFrames());
+
+  expect(screen.queryByLabelText('Leave')).toBeNull();
+  expect(screen.getByText('From Tom')).toBeOnTheScreen();
+  await pressButton('OK');
+  expect(screen.queryByText('From Tom')).toBeNull();
 });
 
 it('renders only the map and the convoy sheet for a position frame of 100 cars', async () => {
