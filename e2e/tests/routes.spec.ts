@@ -69,7 +69,7 @@ test('the generator keeps its candidates after Adjust, and is disabled without l
 });
 
 test('a community route can be saved as a copy', async ({ openApp }) => {
-  await saveGeneratedRoute(await createTestAccount('Tom Becker'), { isPublic: true, name: 'Lakeside run' });
+  await saveGeneratedRoute(await createTestAccount('Tom Becker'), { isPublic: true, sharedName: 'Lakeside run' });
   const app = await openApp(await createTestAccount('Alex Morgan'), '/routes');
   await app.selectSegment('Community');
   await app.pressButton(/^Lakeside run/);

@@ -8,7 +8,8 @@ import { useServices } from './useServices';
 
 export function useLocationSearchResults(query: string, position: LatLon | null): UseQueryResult<GeocodingResult[]> {
   const { api } = useServices();
-  const origin = position && roundPosition(position, 2);
+  // About 100 m: a coarser origin puts nearby results out of the order of the distances shown.
+  const origin = position && roundPosition(position, 3);
   return useQuery({
     ...transientQueryOptions,
     queryKey: ['geocoding', 'search', query, origin],

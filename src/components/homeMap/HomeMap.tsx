@@ -81,14 +81,16 @@ export function HomeMap({ visibility, selection, bottomInset, onEventPress }: Ho
         onLongPress={createEvent}
         onLinePress={selectRoute}
       />
-      <IconButton
-        icon="locate"
-        label="Show my location"
-        variant="floating"
-        color={userPosition ? 'primary' : 'neutral'}
-        style={[styles.locateButton, { bottom: bottomInset + spacing.xxl }]}
-        onPress={showUserPosition}
-      />
+      {permission !== 'denied' && (
+        <IconButton
+          icon="locate"
+          label="Show my location"
+          variant="floating"
+          color={userPosition ? 'primary' : 'neutral'}
+          style={[styles.locateButton, { bottom: bottomInset + spacing.xxl }]}
+          onPress={showUserPosition}
+        />
+      )}
     </>
   );
 }

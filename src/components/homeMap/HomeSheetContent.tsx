@@ -39,7 +39,7 @@ export function HomeSheetContent({ selection: { route, location, clear } }: { se
       />
       <RunningDriveCard />
       <NextDriveCard />
-      <LocationAccessNotice purpose="see yourself on the map and record drives" />
+      <LocationAccessNotice purpose="record drives" />
       <HomeActions />
     </>
   );

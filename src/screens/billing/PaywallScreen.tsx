@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaywallHero } from '@/components/billing/PaywallHero';
 import { PaywallLinks } from '@/components/billing/PaywallLinks';
@@ -25,8 +25,12 @@ import type { ScreenProps } from '@/navigation/types';
 import type { BillingPlan } from '@/services/device/billing';
 import { spacing, ThemeContext, themes } from '@/theme';
 
+// In a shorter window the plans would be below the fold, so they come before the benefits.
+const MIN_HEIGHT_WITH_PLANS_LAST = 700;
+
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_WITH_PLANS_LAST;
   const { isPro } = useCurrentUser();
   const plansQuery = useBillingPlans();
   const transaction = useStoreTransaction();
@@ -68,10 +72,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <PaywallHero reason={route.params.reason} />
           <Column gap="md" style={styles.offer}>
-            <ProBenefits />
+            {!isShortWindow && <ProBenefits />}
             <QueryView query={plansQuery} skeleton={<SkeletonCards count={2} thumbnailSize={38} />}>
               {renderPlans}
             </QueryView>
+            {isShortWindow && <ProBenefits />}
           </Column>
         </ScrollView>
         <Column gap="sm" style={[styles.footer, { paddingBottom: bottom }]}>

@@ -123,6 +123,29 @@ it('explains under Near me that the phone has no position yet', async () => {
   expect(await screen.findByText('Looking for your location')).toBeOnTheScreen();
 });
 
+it('offers Settings in place of the locate button while location is denied', async () => {
+  const device = createFakeDevice();
+  device.location.permission = 'denied';
+
+  await renderApp(await createTestAccount('Alex Morgan'), device);
+
+  expect(await screen.findByLabelText('Location settings')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Show my location')).toBeNull();
+});
+
+it('searches for places from within 100 m of the phone', async () => {
+  const device = createFakeDevice();
+  device.location.position = [42.5561, 1.5334];
+  const { services } = await renderApp(await createTestAccount('Alex Morgan'), device);
+  const getSpy = jest.spyOn(services.api, 'get');
+  await pressButton('Search places');
+
+  fireEvent.changeText(await screen.findByPlaceholderText('Search places'), 'la');
+
+  const expected = { params: { query: 'la', lat: 42.556, lon: 1.533 } };
+  await waitFor(() => expect(getSpy).toHaveBeenCalledWith('/geocoding/search', expected));
+});
+
 it('renders only the map layer of the Map tab for a position frame', async () => {
   const [viewer, driver] = await Promise.all([createTestAccount('Alex Morgan'), createTestAccount('Tom Becker')]);
   const group = await createTestGroup(viewer, [driver]);
