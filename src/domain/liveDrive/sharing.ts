@@ -1,7 +1,7 @@
 import type { RoutePosition } from '../apiTypes';
 import { calculateDistanceM, toLatLon, type LatLon } from '../geometry';
 import type { LocationFix } from '../locationFix';
-import { findNearestProjection, type RouteIndex } from '../routeIndex';
+import { findNearestProjection, getPointAtProgress, type RouteIndex } from '../routeIndex';
 import { advanceRouteProgress, initialRouteProgress, type RouteProgress } from '../routeProgress';
 import type { DrivePlan } from './drivePlan';
 
@@ -13,6 +13,8 @@ export interface SharingState {
   hasArrived: boolean;
   progress: RouteProgress;
   lastFix: LocationFix | null;
+  /** Sent instead of lastFix where that could be on the way from home or back. */
+  substitutePoint: LatLon | null;
   /** The time of the last fix that was near the route, the meeting point or another car. */
   lastNearbyTimestampMs: number | null;
 }
@@ -24,6 +26,8 @@ export interface SharingContext {
 }
 
 const ARRIVAL_RADIUS_M = 150;
+// Larger than ARRIVAL_RADIUS_M, so that GPS noise on arrival reveals no fix.
+const MEETING_POINT_MASK_RADIUS_M = 200;
 const ISOLATION_RADIUS_M = 5000;
 const ISOLATION_TIMEOUT_MS = 15 * 60_000;
 // Cars park up to this far from a stop, the meeting point or the end of the route.
@@ -31,7 +35,14 @@ const PARKING_RADIUS_M = 300;
 const MAX_PARKED_SPEED_MPS = 1;
 
 export function createSharingState(status: SharingStatus): SharingState {
-  return { status, hasArrived: false, progress: initialRouteProgress, lastFix: null, lastNearbyTimestampMs: null };
+  return {
+    status,
+    hasArrived: false,
+    progress: initialRouteProgress,
+    lastFix: null,
+    substitutePoint: null,
+    lastNearbyTimestampMs: null,
+  };
 }
 
 /** Returns the state after the driver has chosen to share. */
@@ -57,7 +68,8 @@ export function advanceSharing(previous: SharingState, fix: LocationFix, context
       ? fix.timestampMs
       : (previous.lastNearbyTimestampMs ?? fix.timestampMs);
   const isIsolated = fix.timestampMs - lastNearbyTimestampMs >= ISOLATION_TIMEOUT_MS;
-  return { ...state, progress, lastNearbyTimestampMs, status: isIsolated ? 'paused' : 'sharing' };
+  const substitutePoint = findSubstitutePoint(progress, fix, context);
+  return { ...state, progress, substitutePoint, lastNearbyTimestampMs, status: isIsolated ? 'paused' : 'sharing' };
 }
 
 /** Returns undefined until the car has reached the route. */
@@ -78,11 +90,22 @@ function isNearAny(fix: LocationFix, positions: LatLon[], radiusM: number): bool
   return positions.some((position) => calculateDistanceM(toLatLon(fix), position) <= radiusM);
 }
 
+/** Hides the side from which a car reaches the meeting point, and the road by which it turns off before the end. */
+function findSubstitutePoint(progress: RouteProgress, fix: LocationFix, context: SharingContext): LatLon | null {
+  const { meetingPoint, route } = context;
+  if (route && isNearRouteEnd(route, progress)) return getPointAtProgress(route, progress.routeProgressM);
+  if (!meetingPoint || progress.hasDeparted) return null;
+  return isNearAny(fix, [meetingPoint], MEETING_POINT_MASK_RADIUS_M) ? meetingPoint : null;
+}
+
+function isNearRouteEnd({ lengthM }: RouteIndex, { canFinish, routeProgressM }: RouteProgress): boolean {
+  return canFinish && routeProgressM > lengthM / 2 && lengthM - routeProgressM <= PARKING_RADIUS_M;
+}
+
 /** A car that parks or turns off just before the end must not go on sharing all the way home. */
 function hasCompletedRoute(route: RouteIndex, progress: RouteProgress, fix: LocationFix): boolean {
-  const isNearEnd = progress.canFinish && route.lengthM - progress.routeProgressM <= PARKING_RADIUS_M;
-  const hasPulledOver = progress.isOffRoute || (fix.speedMps ?? 0) <= MAX_PARKED_SPEED_MPS;
-  return progress.hasFinished || (isNearEnd && progress.routeProgressM > route.lengthM / 2 && hasPulledOver);
+  const isParkedOrOffRoute = progress.isOffRoute || (fix.speedMps ?? 0) <= MAX_PARKED_SPEED_MPS;
+  return progress.hasFinished || (isNearRouteEnd(route, progress) && isParkedOrOffRoute);
 }
 
 function isInterrupted(previousFix: LocationFix | null, fix: LocationFix): boolean {

@@ -14,10 +14,14 @@ interface Announcement {
 const RECONNECTION_GRACE_MS = 20_000;
 
 export const sharingAnnouncements: Partial<Record<SharingStatus, string>> = {
-  sharing: 'You’re at the meeting point. The other cars can see you now.',
+  sharing: 'You’re at the meeting point. Location sharing is on.',
   paused: 'You’re far from the drive, so location sharing is paused.',
   finished: 'You’ve finished the drive. Location sharing is off.',
 };
+
+export function describeAdmission(status: SharingStatus): string {
+  return `You’ve been let into the drive.${status === 'sharing' ? ' Location sharing is on.' : ''}`;
+}
 
 const alertTexts: Record<DriverAlertType, (name: string) => string> = {
   wait: (name) => `${name} asks you to wait.`,
@@ -38,13 +42,13 @@ export function planAnnouncements(
   nowMs: number,
 ): { texts: string[]; announcedKeys: string[] } {
   const { connectedAtMs, announcedKeys, alerts } = participation;
-  const canJudgeOthers = connectedAtMs !== null && nowMs - connectedAtMs >= RECONNECTION_GRACE_MS;
+  const isGracePeriodOver = connectedAtMs !== null && nowMs - connectedAtMs >= RECONNECTION_GRACE_MS;
   const announcements = [
     ...listAlertAnnouncements(participation),
     ...listAdmissionAnnouncements(participation),
-    ...(canJudgeOthers && canLead(participation) ? listWarningAnnouncements(participation, nowMs) : []),
+    ...(isGracePeriodOver && canLead(participation) ? listWarningAnnouncements(participation, nowMs) : []),
   ];
-  const retainedKeys = announcedKeys.filter((key) => !canJudgeOthers || alerts.some(({ id }) => id === key));
+  const retainedKeys = announcedKeys.filter((key) => !isGracePeriodOver || alerts.some(({ id }) => id === key));
   return {
     texts: announcements.filter(({ key }) => !announcedKeys.includes(key)).map(({ text }) => text),
     announcedKeys: [...new Set([...retainedKeys, ...announcements.map(({ key }) => key)])],

@@ -1,10 +1,12 @@
 import type { ClientFrame } from '@/domain/apiTypes';
 import { listActiveAlerts } from '@/domain/liveDrive/alerts';
 import { findNextStop, listConvoyCars } from '@/domain/liveDrive/convoy';
+import { createParticipation } from '@/domain/liveDrive/participation';
 import { offsetFix } from '@/testing/driveFixes';
-import { buildTestPlan, FakeLiveServer } from '@/testing/liveDrive/fakeLiveServer';
+import { buildTestPlan, FAKE_DRIVE, FakeLiveServer } from '@/testing/liveDrive/fakeLiveServer';
 import { buildGridRoute, buildRouteFix } from '@/testing/liveDrive/routeFixes';
 import type { SimulatedDriver } from '@/testing/liveDrive/simulatedDriver';
+import { LiveDriveClient } from './liveDriveClient';
 
 const route = buildGridRoute([0, 0], [50_000, 0]);
 const plan = buildTestPlan(route);
@@ -112,6 +114,19 @@ describe('positions', () => {
     expect(observeTom().position).toEqual(expected);
   });
 
+  it.each([
+    { ageMin: 5, expectedTypes: ['join', 'position'] },
+    { ageMin: 30, expectedTypes: ['join'] },
+  ])('sends $expectedTypes for a fix that is dated $ageMin min before the join', ({ ageMin, expectedTypes }) => {
+    const server = new FakeLiveServer();
+    const { client } = server.addDriver('Alex');
+
+    client.handleFixes([{ ...buildRouteFix(route, 0, 0), timestampMs: Date.now() - ageMin * 60_000 }]);
+    server.flushFrames();
+
+    expect(server.receivedFrames.map(({ type }) => type)).toEqual(expectedTypes);
+  });
+
   it('does not share when a driver who has finished joins again', () => {
     const server = new FakeLiveServer(plan);
     const { client } = server.addDriver('Alex', { status: 'finished', hasArrived: true });
@@ -167,6 +182,20 @@ describe('positions', () => {
   });
 });
 
+it('tells a waiting driver once that they are admitted and sharing', () => {
+  const { server, tom, advanceSeconds } = startDrive();
+  server.broadcastFrame({ type: 'waiting' });
+  server.flushFrames();
+
+  // The fake server answers each rejoin with a snapshot, which is how the real one admits.
+  for (let restartCount = 0; restartCount < 2; restartCount++) {
+    server.restartServer();
+    advanceSeconds(5);
+  }
+
+  expect(tom.driver.spokenTexts).toEqual(['You’ve been let into the drive. Location sharing is on.']);
+});
+
 describe('bad coverage', () => {
   it('finds a half-open socket within 12 s', () => {
     const { tom, advanceSeconds } = startDrive();
@@ -213,6 +242,25 @@ describe('bad coverage', () => {
     advanceSeconds(21);
 
     expect(observeTom().state).toBe('finished');
+  });
+
+  it('requests a changed plan every 30 s until it has it', () => {
+    const changedPlan = { ...plan, eventVersion: 2 };
+    const server = new FakeLiveServer(changedPlan);
+    const onPlanOutdated = jest.fn();
+    const client = new LiveDriveClient(createParticipation(FAKE_DRIVE, 'Alex', plan, Date.now()), {
+      openSocket: () => server.openSocket('Alex'),
+      onPlanOutdated,
+    });
+
+    for (let second = 0; second < 120; second++) {
+      if (second === 45) client.replacePlan(changedPlan);
+      client.runDueWork();
+      server.flushFrames();
+      jest.advanceTimersByTime(1000);
+    }
+
+    expect(onPlanOutdated).toHaveBeenCalledTimes(2);
   });
 
   it('sends nothing more after a refusal', () => {

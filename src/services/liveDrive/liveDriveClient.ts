@@ -9,14 +9,14 @@ import type { LocationFix } from '@/domain/locationFix';
 import { buildRouteIndex, type RouteIndex } from '@/domain/routeIndex';
 import { initialRouteProgress } from '@/domain/routeProgress';
 import type { Socket } from '../device/socket';
-import { planAnnouncements, sharingAnnouncements } from './announcements';
+import { describeAdmission, planAnnouncements, sharingAnnouncements } from './announcements';
 import { LiveConnection, measureElapsedMs } from './liveConnection';
 
 export interface LiveDriveClientOptions {
   openSocket: () => Socket;
   speak?: (text: string) => void;
   onChange?: (participation: Participation, previous: Participation) => void;
-  /** The server knows a newer version of the event than the plan's. */
+  /** The server knows a newer version of the event than the plan's. Repeats until replacePlan is called with it. */
   onPlanOutdated?: () => void;
   onHandshakeFailure?: () => void;
   /** The drive refused or dropped this phone. The client has stopped. */
@@ -26,7 +26,10 @@ export interface LiveDriveClientOptions {
 // Just under 3 s, so that every third fix is sent although callbacks are not exactly a second apart.
 const POSITION_INTERVAL_MS = 2800;
 const MAX_FIX_ACCURACY_M = 100;
+// The first fix can be a cached one, from wherever the phone was last used. The margin allows for a wrong phone clock.
+const MAX_FIX_AGE_AT_JOIN_MS = 6 * 60_000;
 const RECENT_FIX_AGE_MS = 15_000;
+const PLAN_RETRY_INTERVAL_MS = 30_000;
 const MAX_DRIVE_DURATION_MS = 12 * 60 * 60_000;
 
 /** One phone's side of one live drive. It needs no timer, React or device module: fixes alone keep it running. */
@@ -38,6 +41,8 @@ export class LiveDriveClient {
   private lastSendAtMs = 0;
   private lastSentFixAtMs = 0;
   private orderingTimeMs = 0;
+  private serverEventVersion = 0;
+  private lastPlanRequestAtMs = 0;
 
   constructor(
     private state: Participation,
@@ -63,7 +68,10 @@ export class LiveDriveClient {
   }
 
   handleFixes(fixes: readonly LocationFix[]): void {
-    const usableFixes = fixes.filter(({ accuracyM }) => (accuracyM ?? 0) <= MAX_FIX_ACCURACY_M);
+    const minTimestampMs = Math.min(this.state.joinedAtMs, Date.now()) - MAX_FIX_AGE_AT_JOIN_MS;
+    const usableFixes = fixes.filter(
+      ({ accuracyM, timestampMs }) => (accuracyM ?? 0) <= MAX_FIX_ACCURACY_M && timestampMs >= minTimestampMs,
+    );
     if (usableFixes.length > 0 && !this.isStopped) this.applyFixes(usableFixes);
     this.runDueWork();
   }
@@ -76,6 +84,7 @@ export class LiveDriveClient {
     if (hasRecentFix !== this.state.hasRecentFix) this.updateState({ hasRecentFix });
     this.connection.maintainSocket();
     this.sendDuePosition();
+    this.requestDuePlan();
     this.speakAnnouncements();
   }
 
@@ -154,12 +163,23 @@ export class LiveDriveClient {
 
   private handleFrame(frame: ServerFrame): void {
     if (frame.type === 'error' && frame.isTerminal) return this.terminateDrive(frame.code);
+    const wasWaiting = this.state.admission === 'waiting';
     this.updateState(applyServerFrame(this.state, frame, Date.now()));
     if (frame.type === 'snapshot') {
+      if (wasWaiting) this.options.speak?.(describeAdmission(this.state.sharing.status));
       this.sendBacklog();
-      if (frame.eventVersion !== this.state.plan?.eventVersion) this.options.onPlanOutdated?.();
+      this.serverEventVersion = frame.eventVersion ?? 0;
+      this.lastPlanRequestAtMs = 0;
+      this.requestDuePlan();
     }
     if (frame.type === 'snapshot' || frame.type === 'update') this.speakAnnouncements();
+  }
+
+  private requestDuePlan(): void {
+    const isPlanOutdated = this.serverEventVersion > (this.state.plan?.eventVersion ?? 0);
+    if (!isPlanOutdated || measureElapsedMs(this.lastPlanRequestAtMs) < PLAN_RETRY_INTERVAL_MS) return;
+    this.lastPlanRequestAtMs = Date.now();
+    this.options.onPlanOutdated?.();
   }
 
   private canSend(): boolean {

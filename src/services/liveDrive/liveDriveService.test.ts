@@ -1,8 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { defineTask } from 'expo-task-manager';
+import { useGuidanceStore } from '@/store/guidance.store';
 import { useLiveDriveStore } from '@/store/liveDrive.store';
 import { getUnreachableUrl } from '@/testing/apiServerProcess';
-import { FakeLiveServer } from '@/testing/liveDrive/fakeLiveServer';
+import { buildTestPlan, FakeLiveServer } from '@/testing/liveDrive/fakeLiveServer';
+import { buildGridRoute } from '@/testing/liveDrive/routeFixes';
 import { createTestAccount } from '@/testing/testAccount';
 import { createTestGroup } from '@/testing/testGroup';
 import { createFakeDevice, startServices } from '@/testing/testServices';
@@ -81,6 +83,16 @@ it('keeps sharing while the recording is paused', async () => {
 
   expect(await runLocationTask(services, 1)).toEqual(['join', 'position']);
   expect(device.location.isUpdating).toBe(true);
+});
+
+it('keeps the driver’s own guidance in the drive of an event without a route', async () => {
+  const { services } = await joinWithFrozenTimers();
+  const plan = buildTestPlan(buildGridRoute([0, 0], [5000, 0]));
+  await services.guidance.followRoute(plan.route!);
+
+  services.liveDrive.getClient()!.replacePlan({ ...plan, route: null });
+
+  expect(useGuidanceStore.getState().guidance?.route).toEqual(plan.route);
 });
 
 it('ends sharing when the recording is stopped', async () => {

@@ -124,14 +124,15 @@ export class LiveDriveService implements UserScopedService {
   private handleChange(participation: Participation, previous: Participation): void {
     useLiveDriveStore.setState({ participation });
     this.storage.saveParticipation(participation, previous).catch(logError('save live drive'));
-    const { plan, sharing } = participation;
+    this.updateGuidance(participation, previous).catch(logError('update guidance'));
+  }
+
+  /** Guidance starts with sharing, so that the way to the meeting point brings no off-route warning. */
+  private async updateGuidance({ plan, sharing }: Participation, previous: Participation): Promise<void> {
     const hasChanged = sharing.status !== previous.sharing.status || plan?.routeVersion !== previous.plan?.routeVersion;
-    // Guidance starts with sharing, so that the way to the meeting point brings no off-route warning.
-    if (plan && hasChanged && sharing.status === 'sharing') {
-      (plan.route ? this.guidance.followRoute(plan.route) : this.guidance.stopGuidance()).catch(
-        logError('update guidance'),
-      );
-    }
+    if (!hasChanged || sharing.status !== 'sharing') return;
+    if (plan?.route) await this.guidance.followRoute(plan.route);
+    else if (previous.plan?.route) await this.guidance.stopGuidance();
   }
 
   private handleTermination(liveDriveId: string, errorCode: string): void {
