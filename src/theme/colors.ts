@@ -40,7 +40,8 @@ export const fixedColors = {
 export const gradients = {
   action: ['#0E67C7', '#0B7F76'],
   progress: [fixedColors.routeBlue, fixedColors.routeTeal],
-  coverScrim: ['rgba(11, 18, 32, 0.35)', 'rgba(11, 18, 32, 0.08)', 'rgba(11, 18, 32, 0.55)', 'rgba(11, 18, 32, 0.75)'],
+  coverScrim: ['rgba(11, 18, 32, 0.35)', 'rgba(11, 18, 32, 0.08)', 'rgba(11, 18, 32, 0.55)'],
+  coverTextScrim: ['rgba(11, 18, 32, 0.55)', 'rgba(11, 18, 32, 0.75)'],
 } as const;
 
 export const floatingShadow = '0 2px 10px rgba(11, 18, 32, 0.18)';

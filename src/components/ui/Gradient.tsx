@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { gradients } from '@/theme';
 
@@ -8,7 +8,12 @@ export function GradientFill({ name }: { name: 'action' | 'progress' }): ReactNo
   return <LinearGradient colors={gradients[name]} start={[0, 0.5]} end={[1, 0.5]} style={StyleSheet.absoluteFill} />;
 }
 
-/** Darkens a cover so that white text and buttons stay readable on it. */
-export function CoverScrim(): ReactNode {
-  return <LinearGradient colors={gradients.coverScrim} locations={[0, 0.3, 0.62, 1]} style={StyleSheet.absoluteFill} />;
+/** Darkens a cover so that white buttons at its top, and children of any height at its bottom, stay readable. */
+export function CoverScrim({ topInset, children }: PropsWithChildren<{ topInset: number }>): ReactNode {
+  return (
+    <>
+      <LinearGradient colors={gradients.coverScrim} style={{ flexGrow: 1, minHeight: topInset }} />
+      <LinearGradient colors={gradients.coverTextScrim}>{children}</LinearGradient>
+    </>
+  );
 }

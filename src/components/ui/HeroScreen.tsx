@@ -71,15 +71,18 @@ export function CoverHero({ cover, overline, title }: { cover: Cover; overline: 
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.cover, { minHeight: top + COVER_HEIGHT, paddingTop: top + sizes.header }]}>
+    <View style={{ minHeight: top + COVER_HEIGHT }}>
       <CoverImage cover={cover} />
-      <CoverScrim />
-      <Typography variant="rowTitle" color="white" numberOfLines={2}>
-        {overline}
-      </Typography>
-      <Typography role="heading" variant={title.length > 22 ? 'screenTitle' : 'hero'} color="white">
-        {title}
-      </Typography>
+      <CoverScrim topInset={top + sizes.header}>
+        <View style={styles.coverText}>
+          <Typography variant="rowTitle" color="white" numberOfLines={2}>
+            {overline}
+          </Typography>
+          <Typography role="heading" variant={title.length > 22 ? 'screenTitle' : 'hero'} color="white">
+            {title}
+          </Typography>
+        </View>
+      </CoverScrim>
     </View>
   );
 }
@@ -89,5 +92,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   solidBar: { backgroundColor: colors.background, pointerEvents: 'auto' },
   body: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  cover: { justifyContent: 'flex-end', gap: spacing.xxs, padding: spacing.lg },
+  coverText: { gap: spacing.xxs, padding: spacing.lg, paddingTop: 0 },
 }));
