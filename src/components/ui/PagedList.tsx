@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { spacing } from '@/theme';
+import { ListCell } from './ListCell';
 import { Notice } from './Notice';
 import { getVisibleData, QueryView, type QueryState } from './QueryView';
 import { Column } from './Stack';
@@ -54,6 +55,7 @@ export function PagedList<Item>({
       // The default would keep an item that is added at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom }}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ItemGap}
       ListHeaderComponent={
         <Column gap="md" style={header ? styles.header : styles.emptyHeader}>
