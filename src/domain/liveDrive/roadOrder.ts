@@ -21,7 +21,7 @@ export function estimateProgressM(
   return route.routeProgressM + (route.isOffRoute ? 0 : (position.speedKmh / KMH_PER_MPS) * (ageMs / 1000));
 }
 
-/** A silent car keeps its rank until the others are past the point where it should have been heard again. */
+/** A stale car keeps its rank until the others are past the point where it should have been heard again. */
 function estimateReappearanceM(coverageGaps: CoverageGap[], route: RoutePosition): number {
   const gapEndsM = listGapsAt(coverageGaps, route).map(({ endProgressM }) => endProgressM);
   return (gapEndsM.length > 0 ? Math.min(...gapEndsM) : route.routeProgressM) + COVERAGE_EDGE_TOLERANCE_M;

@@ -60,7 +60,8 @@ function applyPositions(state: Participation, frame: SnapshotFrame | PositionFra
   const coverageGaps = frame.coverageGaps?.length
     ? mergeByKey(state.coverageGaps, frame.coverageGaps, getGapKey).slice(-MAX_COVERAGE_GAP_COUNT)
     : state.coverageGaps;
-  return { ...state, positions, coverageGaps, roadOrder: updateRoadOrder({ ...state, positions }, nowMs) };
+  const updated = { ...state, positions, coverageGaps };
+  return { ...updated, roadOrder: updateRoadOrder(updated, nowMs) };
 }
 
 function getGapKey({ userId, startProgressM }: CoverageGap): string {

@@ -137,7 +137,7 @@ describe('positions', () => {
     expect(server.receivedFrames).toMatchObject([{ type: 'join' }]);
   });
 
-  it('ranks a joining car by its progress, also just ahead of a silent car', () => {
+  it('ranks a joining car by its progress, also just ahead of a stale car', () => {
     const { server, tom, advanceSeconds, listCars } = startDrive();
     const routeProgressM = tom.progressM + 200;
     tom.driver.setSignal(false);
@@ -153,6 +153,23 @@ describe('positions', () => {
     server.flushFrames();
 
     expect(listCars().map(({ participant }) => participant.user.id)).toEqual(['Alex', 'Mia', 'Tom']);
+  });
+
+  it('keeps a stale car’s rank when the car behind it reconnects first after a coverage gap', () => {
+    const { server, tom, advanceSeconds, listCars } = startDrive();
+    function recordRearCar(routeProgressM: number) {
+      const routePosition = { routeVersion: 1, routeProgressM, isOffRoute: false };
+      server.recordPosition('Mia', { lat: 42, lon: 1, speedKmh: 50, route: routePosition });
+      server.flushFrames();
+    }
+    server.addParticipant('Mia');
+    recordRearCar(tom.progressM - 100);
+    tom.driver.setSignal(false);
+    advanceSeconds(60);
+
+    recordRearCar(tom.progressM - 100);
+
+    expect(listCars().map(({ participant }) => participant.user.id)).toEqual(['Alex', 'Tom', 'Mia']);
   });
 
   it('gives a direct distance for a car on another version of the route', () => {
@@ -220,7 +237,7 @@ describe('bad coverage', () => {
     expect(frames[1].position?.route?.routeProgressM).toBeGreaterThan(emergenceProgressM);
   });
 
-  it('keeps the last position of a silent car over a server restart', () => {
+  it('keeps the last position of a stale car over a server restart', () => {
     const { server, alex, tom, advanceSeconds, observeTom } = startDrive();
     tom.driver.setSignal(false);
     const expected = observeTom().position;
