@@ -4,6 +4,7 @@ import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SectionHeader, SHEET_HANDLE_HEIGHT, useSheetStyles } from '@/components/ui';
+import { ListCell } from '@/components/ui/ListCell';
 import type { Participant } from '@/domain/apiTypes';
 import { groupConvoyCars, type ConvoyCar, type ConvoySection } from '@/domain/liveDrive/convoy';
 import { canLead, listAdmissionRequests } from '@/domain/liveDrive/participation';
@@ -107,6 +108,7 @@ export function ConvoySheet({
       onChange={(index) => (snapIndex.current = index)}
     >
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         renderScrollComponent={ScrollComponent}
         data={buildRows(convoy, sections)}
