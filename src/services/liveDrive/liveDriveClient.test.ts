@@ -1,49 +1,10 @@
 import type { ClientFrame } from '@/domain/apiTypes';
-import { listActiveAlerts } from '@/domain/liveDrive/alerts';
-import { findNextStop, listConvoyCars } from '@/domain/liveDrive/convoy';
+import { findNextStop } from '@/domain/liveDrive/convoy';
 import { createParticipation } from '@/domain/liveDrive/participation';
-import { offsetFix } from '@/testing/driveFixes';
-import { buildTestPlan, FAKE_DRIVE, FakeLiveServer } from '@/testing/liveDrive/fakeLiveServer';
-import { buildGridRoute, buildRouteFix } from '@/testing/liveDrive/routeFixes';
-import type { SimulatedDriver } from '@/testing/liveDrive/simulatedDriver';
+import { FAKE_DRIVE, FakeLiveServer } from '@/testing/liveDrive/fakeLiveServer';
+import { buildRouteFix } from '@/testing/liveDrive/routeFixes';
+import { plan, route, startDrive, type TestCar } from '@/testing/liveDrive/twoCarDrive';
 import { LiveDriveClient } from './liveDriveClient';
-
-const route = buildGridRoute([0, 0], [50_000, 0]);
-const plan = buildTestPlan(route);
-
-interface TestCar {
-  driver: SimulatedDriver;
-  progressM: number;
-  speedMps: number;
-  northM: number;
-}
-
-/** Alex leads, 1 km ahead of Tom. Both are sharing. */
-function startDrive(tomPlan = plan) {
-  const server = new FakeLiveServer(plan);
-  const alex: TestCar = {
-    driver: server.addDriver('Alex', { role: 'lead' }),
-    progressM: 2000,
-    speedMps: 15,
-    northM: 0,
-  };
-  const tom: TestCar = { driver: server.addDriver('Tom', {}, tomPlan), progressM: 1000, speedMps: 15, northM: 0 };
-  function advanceSeconds(secondCount: number) {
-    for (let second = 0; second < secondCount; second++) {
-      jest.advanceTimersByTime(1000);
-      for (const car of [alex, tom]) {
-        car.progressM += car.speedMps;
-        car.driver.client.handleFixes([offsetFix(buildRouteFix(route, car.progressM, car.speedMps), 0, car.northM)]);
-      }
-      server.flushFrames();
-    }
-  }
-  for (const { driver } of [alex, tom]) driver.client.startSharing();
-  advanceSeconds(30);
-  const listCars = () => listConvoyCars(alex.driver.client.getParticipation(), Date.now());
-  const observeTom = () => listCars().find(({ participant }) => participant.user.id === 'Tom')!;
-  return { server, alex, tom, advanceSeconds, listCars, observeTom };
-}
 
 function recordSentFrames({ driver }: TestCar): ClientFrame[] {
   const frames: ClientFrame[] = [];
@@ -290,79 +251,5 @@ describe('bad coverage', () => {
 
     expect(tom.driver.terminationCode).toBe('live_drive_removed');
     expect(frames).toEqual([]);
-  });
-});
-
-describe('alerts', () => {
-  it('marks an alert as unsent until the server has it, and speaks it once across reconnections', () => {
-    const { server, alex, tom, advanceSeconds } = startDrive();
-    tom.driver.setSignal(false);
-
-    tom.driver.client.raiseAlert('alert', 'help');
-    advanceSeconds(30);
-    expect(listActiveAlerts(tom.driver.client.getParticipation())).toMatchObject([{ isSent: false }]);
-    tom.driver.setSignal(true);
-    advanceSeconds(30);
-    server.restartServer();
-    advanceSeconds(30);
-
-    expect(listActiveAlerts(tom.driver.client.getParticipation())).toMatchObject([{ isSent: true }]);
-    expect(alex.driver.spokenTexts).toEqual(['Tom needs help.']);
-  });
-
-  it('delivers the clearing of an alert that was made offline', () => {
-    const { alex, tom, advanceSeconds } = startDrive();
-    tom.driver.client.raiseAlert('alert', 'wait');
-    advanceSeconds(1);
-    tom.driver.setSignal(false);
-
-    tom.driver.client.clearAlert('alert');
-    tom.driver.setSignal(true);
-    advanceSeconds(21);
-
-    expect(alex.driver.client.getParticipation().alerts).toEqual([]);
-  });
-
-  it('speaks a hazard only to the cars behind it', () => {
-    const { alex, tom, advanceSeconds } = startDrive();
-
-    alex.driver.client.raiseAlert('front', 'hazard');
-    tom.driver.client.raiseAlert('rear', 'hazard');
-    advanceSeconds(1);
-
-    expect([alex.driver.spokenTexts, tom.driver.spokenTexts]).toEqual([[], ['Alex reports a hazard.']]);
-  });
-
-  it('sends a hazard without a coordinate while the car is on the way', () => {
-    const server = new FakeLiveServer(plan);
-    const { client } = server.addDriver('Alex');
-    client.handleFixes([buildRouteFix(route, 5000, 15)]);
-
-    client.raiseAlert('alert', 'hazard');
-    server.flushFrames();
-
-    expect(server.receivedFrames.slice(1)).toEqual([{ type: 'alert', alert: { id: 'alert', type: 'hazard' } }]);
-  });
-});
-
-describe('the lead’s warnings', () => {
-  it('tells only the lead, once, that a car has left the route', () => {
-    const { alex, tom, advanceSeconds } = startDrive();
-
-    tom.northM = 400;
-    advanceSeconds(120);
-
-    expect([alex.driver.spokenTexts, tom.driver.spokenTexts]).toEqual([['Tom has left the route.'], []]);
-  });
-
-  it('tells the lead once that the group has split, although the gap varies', () => {
-    const { alex, tom, advanceSeconds } = startDrive();
-
-    for (const speedMps of [5, 5, 20, 5]) {
-      tom.speedMps = speedMps;
-      advanceSeconds(60);
-    }
-
-    expect(alex.driver.spokenTexts).toEqual(['The group has split ahead of Tom.']);
   });
 });
