@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup } from '@testing-library/react-native';
 import { createElement, Fragment } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -67,6 +68,7 @@ export async function startServices(device: Device, account?: TestAccount): Prom
 }
 
 afterEach(async () => {
+  cleanup();
   for (const services of startedServices.splice(0)) {
     await services.auth.signOut('unauthorized');
     services.queryClient.clear();

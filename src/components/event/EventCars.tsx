@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Pill, SectionHeader, Separator, StatusMessage } from '@/components/ui';
+import { ListCell } from '@/components/ui/ListCell';
 import type { Event, Rsvp } from '@/domain/apiTypes';
 import { canEditEvent } from '@/domain/event';
 import { useEventWithPendingCheckIns } from '@/hooks/rsvps';
@@ -79,6 +80,7 @@ export function EventCars({
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         {...usePullToRefresh(onRefresh)}
         data={items}
         keyExtractor={(item) => item.key}

@@ -30,7 +30,10 @@ export function RouteGeneratorScreen({ navigation, route: { params = {} } }: Scr
   const [request, setRequest] = useState(() => createRouteRequest(unit, params.start, params.destination));
   const [result, setResult] = useState<GenerationResult | null>(null);
   const [selectedId, setSelectedId] = useState<string>();
-  useDiscardGuard({ isDirty: result !== null && !saveCandidate.isSuccess, isSubmitting: saveCandidate.isPending });
+  useDiscardGuard(
+    { isDirty: result !== null && !saveCandidate.isSuccess, isSubmitting: saveCandidate.isPending },
+    { title: 'Discard these routes?', message: 'You haven’t saved any of them.' },
+  );
 
   // Adjusting replaces request but keeps result, which may have cost the week's last generation.
   const candidates = result?.request === request ? result.candidates : undefined;
