@@ -96,7 +96,11 @@ test('a driver’s live drive', async ({ openApp }) => {
   alex.sendFrame({ type: 'alert', alert: { id: randomUUID(), type: 'regroup' } });
   await expect(app.getButton('OK')).toBeVisible();
   await captureScreen(app, 'liveDrive/alert');
+  await app.pressButton('Minimize');
+  await captureScreen(app, 'liveDrive/minimized-alert');
   await app.pressButton('OK');
+  await captureScreen(app, 'liveDrive/minimized');
+  await app.pressButton(SHARING_BANNER);
   await app.setOffline(true);
   await app.pressButton('Need help');
   await expect(app.getText('You’re offline')).toBeVisible();
