@@ -27,7 +27,7 @@ export const resetConfirmationSchema = object({
   password: newPassword,
 });
 
-export const profileSchema = object({
+export const profileFormSchema = object({
   displayName: string()
     .trim()
     .defined()
@@ -39,4 +39,4 @@ export const profileSchema = object({
   unit: string<DistanceUnit>().required(),
 });
 
-export type ProfileValues = InferType<typeof profileSchema>;
+export type ProfileValues = InferType<typeof profileFormSchema>;

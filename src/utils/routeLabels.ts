@@ -1,6 +1,12 @@
 import type { RouteLine, RouteMode, SeasonalClosure } from '@/domain/apiTypes';
 import { joinDetails } from './text';
-import { formatDistance, formatDuration, formatMeasurement, measureAltitude, type DistanceUnit } from './units';
+import {
+  formatDistanceInUnit,
+  formatDurationMin,
+  formatMeasurement,
+  measureAltitude,
+  type DistanceUnit,
+} from './units';
 
 export type RouteFigures = Pick<RouteLine, 'distanceKm' | 'durationMin' | 'curvinessScore' | 'elevationGainM'>;
 
@@ -14,8 +20,8 @@ export function formatClimb(elevationGainM: number | undefined, unit: DistanceUn
 /** "40 km · 1 h 5 min · 1,290 m up". A line break falls only between the figures. */
 export function formatRouteFigures(route: RouteFigures, unit: DistanceUnit): string {
   const figures = [
-    formatDistance(route.distanceKm, unit),
-    formatDuration(route.durationMin),
+    formatDistanceInUnit(route.distanceKm, unit),
+    formatDurationMin(route.durationMin),
     formatClimb(route.elevationGainM, unit),
   ];
   return joinDetails(...figures.map((figure) => figure?.replaceAll(' ', '\u00A0')));

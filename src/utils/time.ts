@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 /** "Just now", "5 min ago", "3 h ago", "2 d ago", then the date. */
-export function formatTimeAgo(timestamp: string, nowMs: number): string {
+export function formatTimestampAge(timestamp: string, nowMs: number): string {
   const minuteCount = dayjs(nowMs).diff(timestamp, 'minute');
   if (minuteCount < 1) return 'Just now';
   if (minuteCount < 60) return `${minuteCount} min ago`;

@@ -1,4 +1,4 @@
-import { formatDistance, formatDuration } from './units';
+import { formatDistanceInUnit, formatDurationMin } from './units';
 
 it.each([
   [0, 'km', '0 km'],
@@ -8,7 +8,7 @@ it.each([
   [0.1, 'mi', '330 ft'],
   [16.09, 'mi', '10 mi'],
 ] as const)('formats %d km in %s as %s', (distanceKm, unit, expected) => {
-  expect(formatDistance(distanceKm, unit)).toBe(expected);
+  expect(formatDistanceInUnit(distanceKm, unit)).toBe(expected);
 });
 
 it.each([
@@ -16,5 +16,5 @@ it.each([
   [59.7, '1 h'],
   [65, '1 h 5 min'],
 ])('formats %d minutes as %s', (durationMin, expected) => {
-  expect(formatDuration(durationMin)).toBe(expected);
+  expect(formatDurationMin(durationMin)).toBe(expected);
 });

@@ -58,7 +58,7 @@ export function formatMeasurement({ value, unit }: Measurement): string {
 }
 
 /** "250 m", "3.1 km" or "40 km", and their equivalents in feet and miles. */
-export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
+export function formatDistanceInUnit(distanceKm: number, unit: DistanceUnit): string {
   const distance = convertFromKm(distanceKm, unit);
   if (distance > 0 && distance < (unit === 'mi' ? 0.1 : 0.995)) {
     const shortDistance = Math.round(convertFromMetres(distanceKm * 1000, unit) / 10) * 10;
@@ -68,7 +68,7 @@ export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
 }
 
 /** "45 min", "2 h" or "1 h 5 min". */
-export function formatDuration(durationMin: number): string {
+export function formatDurationMin(durationMin: number): string {
   const minuteCount = Math.round(durationMin);
   if (minuteCount < 60) return `${minuteCount} min`;
   const hours = `${Math.floor(minuteCount / 60)} h`;

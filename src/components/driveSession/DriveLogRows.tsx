@@ -10,7 +10,7 @@ import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { spacing } from '@/theme';
 import { formatCarName } from '@/utils/carLabels';
 import { joinDetails } from '@/utils/text';
-import { formatDistance, formatDuration } from '@/utils/units';
+import { formatDistanceInUnit, formatDurationMin } from '@/utils/units';
 import { formatMonth, formatMonthTotal } from './monthLabels';
 import { XpPill } from './XpPill';
 
@@ -58,7 +58,7 @@ export const SessionCard = memo(function SessionCard({
           </Typography>
           <Row style={styles.figures}>
             <Typography variant="label">
-              {joinDetails(formatDistance(session.distanceKm, unit), formatDuration(session.durationMin))}
+              {joinDetails(formatDistanceInUnit(session.distanceKm, unit), formatDurationMin(session.durationMin))}
             </Typography>
             <SyncStatePill session={session} />
           </Row>

@@ -10,7 +10,7 @@ import { useCreateRoute } from '@/hooks/routes';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useExportGpx } from '@/hooks/useExportGpx';
 import { requestConfirmation, showFailureToast } from '@/services/feedback';
-import { formatDistance, formatNumber } from '@/utils/units';
+import { formatDistanceInUnit, formatNumber } from '@/utils/units';
 
 interface SessionActionsSheetProps {
   session: LoggedSession;
@@ -45,7 +45,7 @@ export function SessionActionsSheet({ session, samples, ...sheetProps }: Session
   async function deleteSession(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Delete “${session.title}”?`,
-      message: `Its ${formatNumber(session.xpEarned)} XP and ${formatDistance(session.distanceKm, unit)} come off your totals. This can’t be undone.`,
+      message: `Its ${formatNumber(session.xpEarned)} XP and ${formatDistanceInUnit(session.distanceKm, unit)} come off your totals. This can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

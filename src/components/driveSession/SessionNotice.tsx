@@ -6,7 +6,7 @@ import { useIsOnline } from '@/hooks/connectivity';
 import { useUpdateDriveSession } from '@/hooks/driveSessions';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { describeErrorCode } from '@/utils/errorMessages';
-import { formatDistance } from '@/utils/units';
+import { formatDistanceInUnit } from '@/utils/units';
 
 /** Explains why a session is not synced, or why it earned less XP than its distance. */
 export function SessionNotice({ session }: { session: LoggedSession }): ReactNode {
@@ -31,7 +31,9 @@ export function SessionNotice({ session }: { session: LoggedSession }): ReactNod
     );
   }
   if (session.distanceKm < MIN_EARNING_DISTANCE_KM) {
-    return <Notice tone="primary" message={`Drives earn XP from ${formatDistance(MIN_EARNING_DISTANCE_KM, unit)}.`} />;
+    return (
+      <Notice tone="primary" message={`Drives earn XP from ${formatDistanceInUnit(MIN_EARNING_DISTANCE_KM, unit)}.`} />
+    );
   }
   return null;
 }

@@ -5,7 +5,7 @@ import { Avatar, Card, Column, IconButton, Pill, Row, Touchable, Typography } fr
 import type { EventComment } from '@/domain/apiTypes';
 import { sizes, spacing } from '@/theme';
 import { joinDetails } from '@/utils/text';
-import { formatTimeAgo } from '@/utils/time';
+import { formatTimestampAge } from '@/utils/time';
 
 interface CommentCardProps {
   comment: EventComment;
@@ -27,7 +27,7 @@ export function CommentCard({ comment, isByOrganizer, nowMs, onOpenMenu }: Comme
               {author.displayName}
             </Typography>
             <Typography variant="caption" color="neutral">
-              {joinDetails(isByOrganizer && 'Organizer', formatTimeAgo(comment.createdAt, nowMs))}
+              {joinDetails(isByOrganizer && 'Organizer', formatTimestampAge(comment.createdAt, nowMs))}
             </Typography>
           </Column>
         </Touchable>

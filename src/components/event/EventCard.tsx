@@ -17,7 +17,7 @@ import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { spacing } from '@/theme';
 import { appendZoneLabel, formatEventDate, formatEventStart } from '@/utils/eventTime';
 import { joinDetails } from '@/utils/text';
-import { formatDistance } from '@/utils/units';
+import { formatDistanceInUnit } from '@/utils/units';
 import { formatCarCount, getMeetingPointName, getStatusPill } from './eventLabels';
 
 const COVER_HEIGHT = 132;
@@ -35,7 +35,7 @@ export function EventCard({ event, isCompact, onPress, style }: EventCardProps):
   const unit = useDistanceUnit();
   const statusPill = getStatusPill(event);
   const date = formatEventDate(event, 'short');
-  const distance = event.routeDistanceKm !== undefined && formatDistance(event.routeDistanceKm, unit);
+  const distance = event.routeDistanceKm !== undefined && formatDistanceInUnit(event.routeDistanceKm, unit);
   return (
     <Card isFlush onPress={onPress} style={style}>
       <Row style={[styles.cover, { height: isCompact ? COMPACT_COVER_HEIGHT : COVER_HEIGHT }]}>

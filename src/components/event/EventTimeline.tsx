@@ -6,7 +6,7 @@ import { canEditEvent } from '@/domain/event';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { formatTimeInZone } from '@/utils/eventTime';
 import { joinDetails } from '@/utils/text';
-import { formatDistance, formatDuration } from '@/utils/units';
+import { formatDistanceInUnit, formatDurationMin } from '@/utils/units';
 import { stopKindStyles } from './eventLabels';
 import { TimelineRow, type TimelineEntry } from './TimelineRow';
 
@@ -27,7 +27,11 @@ export function EventTimeline({ event, runGroup }: { event: Event; runGroup: Run
       icon,
       tone,
       title: stop.name,
-      subtitle: joinDetails(label, formatDuration(stop.durationMin), formatDistance(stop.routeProgressM / 1000, unit)),
+      subtitle: joinDetails(
+        label,
+        formatDurationMin(stop.durationMin),
+        formatDistanceInUnit(stop.routeProgressM / 1000, unit),
+      ),
       onEdit: canEditEvent(event) ? () => navigation.navigate('StopEditor', { eventId: event.id, stop }) : undefined,
     };
   }
@@ -51,8 +55,8 @@ export function EventTimeline({ event, runGroup }: { event: Event; runGroup: Run
   ];
   if (route && finishesAt) {
     const subtitle = joinDetails(
-      formatDistance(route.distanceKm, unit),
-      `${formatDuration(route.durationMin)} driving`,
+      formatDistanceInUnit(route.distanceKm, unit),
+      `${formatDurationMin(route.durationMin)} driving`,
     );
     entries.push({ time: formatRunGroupTime(finishesAt), icon: 'stop', tone: 'neutral', title: 'Finish', subtitle });
   }

@@ -7,13 +7,13 @@ import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { spacing } from '@/theme';
 import { formatCarName, formatCarSubtitle } from '@/utils/carLabels';
 import { formatCount, joinDetails } from '@/utils/text';
-import { formatDistance } from '@/utils/units';
+import { formatDistanceInUnit } from '@/utils/units';
 import { CarPicture } from './CarPicture';
 
 /** A compact card shares its row with another one. */
 export function CarCard({ car, isCompact }: { car: Car; isCompact?: boolean }): ReactNode {
   const navigation = useNavigation();
-  const odometer = formatDistance(car.startOdometerKm + car.trackedKm, useDistanceUnit());
+  const odometer = formatDistanceInUnit(car.startOdometerKm + car.trackedKm, useDistanceUnit());
   return (
     <Card
       isFlush

@@ -5,7 +5,7 @@ import { calculateDistanceM, toLatLon, type LatLon } from '@/domain/geometry';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import type { Tone } from '@/theme';
 import { joinDetails } from '@/utils/text';
-import { formatDistance } from '@/utils/units';
+import { formatDistanceInUnit } from '@/utils/units';
 
 const appearancesByKind: Record<LocationKind, { label: string; icon: IconName; tone: Tone }> = {
   town: { label: 'Town', icon: 'business-outline', tone: 'primary' },
@@ -29,7 +29,8 @@ interface GeocodingResultRowProps {
 export function GeocodingResultRow({ result, userPosition, onPress }: GeocodingResultRowProps): ReactNode {
   const unit = useDistanceUnit();
   const { label, icon, tone } = appearancesByKind[result.kind];
-  const distance = userPosition && formatDistance(calculateDistanceM(userPosition, toLatLon(result)) / 1000, unit);
+  const distance =
+    userPosition && formatDistanceInUnit(calculateDistanceM(userPosition, toLatLon(result)) / 1000, unit);
   return (
     <ListRow
       icon={icon}

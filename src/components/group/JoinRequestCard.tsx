@@ -5,7 +5,7 @@ import { Avatar, Button, Card, CARD_PADDING, ListRow, Row } from '@/components/u
 import type { GroupMember } from '@/domain/apiTypes';
 import { useAnswerJoinRequest } from '@/hooks/groupMembers';
 import { showSuccessToast } from '@/services/feedback';
-import { formatTimeAgo } from '@/utils/time';
+import { formatTimestampAge } from '@/utils/time';
 
 interface JoinRequestCardProps {
   groupId: string;
@@ -46,7 +46,7 @@ export function JoinRequestCard({
       <ListRow
         leading={<Avatar user={user} />}
         title={user.displayName}
-        subtitle={formatTimeAgo(statusChangedAt, nowMs)}
+        subtitle={formatTimestampAge(statusChangedAt, nowMs)}
         onPress={() => navigation.navigate('UserProfile', { userId: user.id })}
       />
       <Row gap="sm" style={styles.buttons}>

@@ -8,7 +8,7 @@ import { useGuidanceStore } from '@/store/guidance.store';
 import { fixedColors, floatingShadow, radii, spacing, useTheme } from '@/theme';
 import { describeCue, describeCueAction, describeDirection } from '@/utils/guidanceText';
 import { capitalizeText } from '@/utils/text';
-import { formatDistance, type DistanceUnit } from '@/utils/units';
+import { formatDistanceInUnit, type DistanceUnit } from '@/utils/units';
 import { CueIcon } from './CueIcon';
 
 const ICON_SIZE = 46;
@@ -29,7 +29,7 @@ function buildContent(instruction: Instruction | null, routeName: string, unit: 
     const icon = <CueIcon type="arrive" size={ICON_SIZE} />;
     return { icon, headline: 'Finished', detail: routeName, fillColor: fixedColors.successFill };
   }
-  const distance = formatDistance(instruction.distanceM / 1000, unit);
+  const distance = formatDistanceInUnit(instruction.distanceM / 1000, unit);
   if (instruction.kind === 'cue') {
     const { cue, nextCue } = instruction;
     const icon = <CueIcon type={cue.type} size={ICON_SIZE} />;

@@ -6,7 +6,7 @@ import { measureGapM, type ConvoyCar } from '@/domain/liveDrive/convoy';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { createStyleHook, radii, sizes, spacing, useTheme } from '@/theme';
 import { getFirstName, joinDetails } from '@/utils/text';
-import { formatDistance, type DistanceUnit } from '@/utils/units';
+import { formatDistanceInUnit, type DistanceUnit } from '@/utils/units';
 import { carStateStyles, describeCarState, formatAge } from './convoyLabels';
 
 interface ConvoyCarRowProps {
@@ -22,13 +22,13 @@ const MIN_MEASURABLE_GAP_M = 30;
 function describeDistance(car: ConvoyCar, carAhead: ConvoyCar | undefined, unit: DistanceUnit): string | null {
   const gapM = measureGapM(carAhead, car);
   if (carAhead && gapM !== null) {
-    const gap = gapM < MIN_MEASURABLE_GAP_M ? 'Just' : formatDistance(gapM / 1000, unit);
+    const gap = gapM < MIN_MEASURABLE_GAP_M ? 'Just' : formatDistanceInUnit(gapM / 1000, unit);
     return `${gap} behind ${carAhead.isViewer ? 'you' : getFirstName(carAhead.participant.user.displayName)}`;
   }
   if (car.routeProgressM !== null) return 'In front';
   return car.directDistanceM === null || car.isViewer
     ? null
-    : `${formatDistance(car.directDistanceM / 1000, unit)} away`;
+    : `${formatDistanceInUnit(car.directDistanceM / 1000, unit)} away`;
 }
 
 export function ConvoyCarRow({ car, carAhead, nowMs, onCenter, onOpenOptions }: ConvoyCarRowProps): ReactNode {

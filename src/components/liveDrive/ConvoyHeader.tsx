@@ -6,7 +6,7 @@ import type { Participation } from '@/domain/liveDrive/participation';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { spacing } from '@/theme';
 import { formatCount, joinDetails } from '@/utils/text';
-import { formatDistance, KMH_PER_MPS, measureSpeed, type DistanceUnit } from '@/utils/units';
+import { formatDistanceInUnit, KMH_PER_MPS, measureSpeed, type DistanceUnit } from '@/utils/units';
 
 interface ConvoyHeaderProps {
   participation: Participation;
@@ -22,14 +22,14 @@ function describeSpread(cars: ConvoyCar[], unit: DistanceUnit): string {
   const spreadM = measureGapM(front, rear);
   if (spreadM) {
     const hasRolesInOrder = front?.participant.role === 'lead' && rear?.participant.role === 'sweep';
-    return `${formatDistance(spreadM / 1000, unit)} from ${hasRolesInOrder ? 'lead to sweep' : 'first to last'}`;
+    return `${formatDistanceInUnit(spreadM / 1000, unit)} from ${hasRolesInOrder ? 'lead to sweep' : 'first to last'}`;
   }
   if (countCars('onTheWay') > 0) return `${countCars('onTheWay')} on the way`;
   const farthestM = Math.max(
     0,
     ...cars.map(({ isViewer, directDistanceM }) => (isViewer ? 0 : (directDistanceM ?? 0))),
   );
-  return farthestM > 0 ? `Farthest car ${formatDistance(farthestM / 1000, unit)} away` : 'Waiting for the others';
+  return farthestM > 0 ? `Farthest car ${formatDistanceInUnit(farthestM / 1000, unit)} away` : 'Waiting for the others';
 }
 
 /** The viewer's run group at a glance, and their own speed. */

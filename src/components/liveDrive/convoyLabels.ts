@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/ui';
 import type { CarState, ConvoyCar } from '@/domain/liveDrive/convoy';
 import type { Tone } from '@/theme';
-import { formatDuration, formatMeasurement, measureSpeed, type DistanceUnit } from '@/utils/units';
+import { formatDurationMin, formatMeasurement, measureSpeed, type DistanceUnit } from '@/utils/units';
 
 export const carStateStyles: Record<CarState, { label: string; icon: IconName; tone: Tone }> = {
   moving: { label: 'Moving', icon: 'navigate', tone: 'primary' },
@@ -19,7 +19,7 @@ export const carStateStyles: Record<CarState, { label: string; icon: IconName; t
 /** "2 s", "1 min" or "1 h 5 min". */
 export function formatAge(ageMs: number): string {
   const secondCount = Math.max(1, Math.round(ageMs / 1000));
-  return secondCount < 60 ? `${secondCount} s` : formatDuration(Math.floor(secondCount / 60));
+  return secondCount < 60 ? `${secondCount} s` : formatDurationMin(Math.floor(secondCount / 60));
 }
 
 /** The speed of a moving car, and the state of any other. */

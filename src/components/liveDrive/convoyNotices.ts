@@ -3,7 +3,7 @@ import { findNextStop, type ConvoyCar } from '@/domain/liveDrive/convoy';
 import { getObservationTimeMs, type Participation } from '@/domain/liveDrive/participation';
 import { diagnoseStaleCar, type StaleCarDiagnosis } from '@/domain/liveDrive/staleCars';
 import { formatCount, getFirstName } from '@/utils/text';
-import { formatDistance, type DistanceUnit } from '@/utils/units';
+import { formatDistanceInUnit, type DistanceUnit } from '@/utils/units';
 import { formatAge } from './convoyLabels';
 
 export type ConvoyNoticeContent = Required<Omit<NoticeProps, 'action'>>;
@@ -60,7 +60,7 @@ export function buildNextStopNotice(
   if (!stop) return undefined;
   const title =
     stop.distanceM > 0
-      ? `${stop.name ?? 'Finish'} in ${formatDistance(stop.distanceM / 1000, unit)}`
+      ? `${stop.name ?? 'Finish'} in ${formatDistanceInUnit(stop.distanceM / 1000, unit)}`
       : `At ${stop.name ?? 'the finish'}`;
   const message = `${stop.reachedCount} of ${formatCount(activeCars.length, 'car')} ${stop.reachedCount === 1 ? 'has' : 'have'} reached it`;
   return { tone: 'neutral', icon: stop.name === null ? 'flag-outline' : 'location-outline', title, message };

@@ -4,7 +4,7 @@ import { Card, Column, Icon, Row, Typography } from '@/components/ui';
 import type { Notification } from '@/domain/apiTypes';
 import { createStyleHook, radii, useTheme } from '@/theme';
 import { joinDetails } from '@/utils/text';
-import { formatTimeAgo } from '@/utils/time';
+import { formatTimestampAge } from '@/utils/time';
 import { getNotificationAppearance } from './notificationAppearance';
 
 interface NotificationCardProps {
@@ -18,7 +18,7 @@ export function NotificationCard({ notification, nowMs, onPress }: NotificationC
   const { colors, tones } = useTheme();
   const { detail, isRead, createdAt } = notification;
   const { icon, tone, title } = getNotificationAppearance(notification);
-  const age = formatTimeAgo(createdAt, nowMs);
+  const age = formatTimestampAge(createdAt, nowMs);
   return (
     <Card
       accessibilityLabel={joinDetails(!isRead && 'Unread', title, detail, age)}

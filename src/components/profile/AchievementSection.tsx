@@ -5,7 +5,7 @@ import { Column, IconTile, ModalSheet, ProgressBar, Row, SectionHeader, Touchabl
 import type { Achievement } from '@/domain/apiTypes';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { spacing } from '@/theme';
-import { formatDistance, type DistanceUnit } from '@/utils/units';
+import { formatDistanceInUnit, type DistanceUnit } from '@/utils/units';
 import { achievementStyles } from './achievementStyles';
 
 const TILE_SIZE = 50;
@@ -67,7 +67,7 @@ function AchievementBadge({ achievement, onPress }: { achievement: Achievement; 
 function describeProgress({ code, progress, target, unlockedAt }: Achievement, unit: DistanceUnit): string {
   if (unlockedAt) return `Unlocked ${dayjs(unlockedAt).format('D MMMM YYYY')}`;
   if (progress === 0) return achievementStyles[code].goal;
-  return `${code === 'thousandKm' ? formatDistance(target - progress, unit) : target - progress} to go`;
+  return `${code === 'thousandKm' ? formatDistanceInUnit(target - progress, unit) : target - progress} to go`;
 }
 
 function AchievementRow({ achievement }: { achievement: Achievement }): ReactNode {

@@ -4,7 +4,7 @@ import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { useServices } from '@/hooks/useServices';
 import { requestConfirmation, showErrorToast } from '@/services/feedback';
 import type { RecordingStatus } from '@/store/recorder.store';
-import { formatDistance } from '@/utils/units';
+import { formatDistanceInUnit } from '@/utils/units';
 
 /** Asks whether to continue a recording that a process kill interrupted. Declining leaves it paused. */
 export function useResumeOffer({ isInterrupted, distanceKm }: RecordingStatus): void {
@@ -15,7 +15,7 @@ export function useResumeOffer({ isInterrupted, distanceKm }: RecordingStatus): 
   const offerResume = useEffectEvent(async () => {
     const isAccepted = await requestConfirmation({
       title: 'Resume your drive?',
-      message: `Camber was closed while recording. Your ${formatDistance(distanceKm, unit)} so far are saved.`,
+      message: `Camber was closed while recording. Your ${formatDistanceInUnit(distanceKm, unit)} so far are saved.`,
       confirmLabel: 'Resume',
       cancelLabel: 'Not now',
     });

@@ -7,7 +7,7 @@ import { calculateDistanceM, type LatLon } from '@/domain/geometry';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { routeModeLabels } from '@/utils/routeLabels';
 import { getFirstName, joinDetails } from '@/utils/text';
-import { formatDistance } from '@/utils/units';
+import { formatDistanceInUnit } from '@/utils/units';
 import { RouteSummaryCard } from './RouteSummaryCard';
 
 const NEARBY_DISTANCE_KM = 1;
@@ -26,7 +26,7 @@ export function RouteListItem({
 
   function describeProximity(position: LatLon): string {
     const distanceKm = calculateDistanceM(position, route.geometry[0]) / 1000;
-    return distanceKm < NEARBY_DISTANCE_KM ? 'starts nearby' : `${formatDistance(distanceKm, unit)} away`;
+    return distanceKm < NEARBY_DISTANCE_KM ? 'starts nearby' : `${formatDistanceInUnit(distanceKm, unit)} away`;
   }
 
   const footer = (

@@ -9,7 +9,7 @@ import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { createStyleHook, radii, spacing } from '@/theme';
 import { describeCue } from '@/utils/guidanceText';
 import { capitalizeText } from '@/utils/text';
-import { formatDistance } from '@/utils/units';
+import { formatDistanceInUnit } from '@/utils/units';
 
 const NODE_SIZE = 34;
 
@@ -44,7 +44,7 @@ export function TurnList({ maneuvers, selectedIndex, onSelect }: TurnListProps):
           <Typography variant="rowTitle">{capitalizeText(describeCue(maneuver))}</Typography>
           {next && (
             <Typography variant="secondary" color="neutral">
-              Then {formatDistance((next.routeProgressM - maneuver.routeProgressM) / 1000, unit)}
+              Then {formatDistanceInUnit((next.routeProgressM - maneuver.routeProgressM) / 1000, unit)}
             </Typography>
           )}
         </Column>

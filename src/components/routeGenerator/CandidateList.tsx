@@ -7,7 +7,7 @@ import { useReverseGeocoding } from '@/hooks/geocoding';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import type { RouteRequest } from '@/utils/routeRequest';
 import { formatCount, joinDetails } from '@/utils/text';
-import { formatDistance } from '@/utils/units';
+import { formatDistanceInUnit } from '@/utils/units';
 
 interface CandidateListProps {
   request: RouteRequest;
@@ -35,7 +35,7 @@ export function CandidateList({ request, candidates, selectedCandidate, onSelect
         <Typography variant="secondary" color="neutral">
           {joinDetails(
             isLoop ? `About ${request.targetDistance} ${unit}` : `Up to ${request.maxDetourPercent}% detour`,
-            motorwayKm > 0 ? `${formatDistance(motorwayKm, unit)} of motorway` : 'no motorways',
+            motorwayKm > 0 ? `${formatDistanceInUnit(motorwayKm, unit)} of motorway` : 'no motorways',
           )}
         </Typography>
       </Column>

@@ -8,13 +8,13 @@ import { useUpdateCurrentUser } from '@/hooks/account';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useServices } from '@/hooks/useServices';
 import { showErrorToast } from '@/services/feedback';
-import { profileSchema, type ProfileValues } from '@/utils/accountSchemas';
+import { profileFormSchema, type ProfileValues } from '@/utils/accountSchemas';
 
 const defaultValues: ProfileValues = { displayName: '', avatarUrl: null, unit: 'km' };
 
 export function ProfileSetupScreen(): ReactNode {
   const { auth } = useServices();
-  const form = useForm({ resolver: yupResolver(profileSchema), defaultValues });
+  const form = useForm({ resolver: yupResolver(profileFormSchema), defaultValues });
   const submission = useFormSubmit(form, useUpdateCurrentUser({ hasInlineError: true }).mutateAsync);
 
   return (

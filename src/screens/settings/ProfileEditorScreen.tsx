@@ -9,12 +9,12 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { ScreenProps } from '@/navigation/types';
 import { showSuccessToast } from '@/services/feedback';
-import { profileSchema } from '@/utils/accountSchemas';
+import { profileFormSchema } from '@/utils/accountSchemas';
 
 export function ProfileEditorScreen({ navigation }: ScreenProps<'ProfileEditor'>): ReactNode {
   const { displayName, avatarUrl = null, unit } = useCurrentUser();
   const updateUser = useUpdateCurrentUser({ hasInlineError: true });
-  const form = useForm({ resolver: yupResolver(profileSchema), defaultValues: { displayName, avatarUrl, unit } });
+  const form = useForm({ resolver: yupResolver(profileFormSchema), defaultValues: { displayName, avatarUrl, unit } });
   const submission = useFormSubmit(form, async (values) => {
     await updateUser.mutateAsync(values);
     showSuccessToast('Profile saved');

@@ -5,7 +5,7 @@ import { Field, IconButton, ListRow, RowGroup, SelectField } from '@/components/
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { buildRouteValue, type EventValues } from '@/utils/eventValues';
 import { joinDetails } from '@/utils/text';
-import { formatDistance, formatDuration } from '@/utils/units';
+import { formatDistanceInUnit, formatDurationMin } from '@/utils/units';
 
 export function RouteField({ control }: { control: Control<EventValues> }): ReactNode {
   const unit = useDistanceUnit();
@@ -22,7 +22,7 @@ export function RouteField({ control }: { control: Control<EventValues> }): Reac
             <ListRow
               icon="git-branch-outline"
               title={route.name}
-              subtitle={joinDetails(formatDistance(route.distanceKm, unit), formatDuration(route.durationMin))}
+              subtitle={joinDetails(formatDistanceInUnit(route.distanceKm, unit), formatDurationMin(route.durationMin))}
               trailing={<IconButton icon="close" label="Remove route" color="neutral" onPress={() => onChange(null)} />}
               onPress={() => setIsChoosing(true)}
             />

@@ -23,7 +23,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { requestConfirmation } from '@/services/feedback';
 import { MAX_STOP_NAME_LENGTH, stopSchema } from '@/utils/eventSchemas';
-import { convertToKm, formatDuration, formatMeasurement, measureDistance } from '@/utils/units';
+import { convertToKm, formatDurationMin, formatMeasurement, measureDistance } from '@/utils/units';
 import { stopKindStyles } from '../eventLabels';
 import { EventRouteMap } from '../EventRouteMap';
 
@@ -127,7 +127,7 @@ export function StopForm({ event, route, stop, onDone }: StopFormProps): ReactNo
               max={MAX_DURATION_MIN}
               step={5}
               value={duration.value}
-              formatValue={formatDuration}
+              formatValue={formatDurationMin}
               onChange={duration.onChange}
             />
           }
