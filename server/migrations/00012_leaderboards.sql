@@ -10,7 +10,7 @@ CREATE TABLE weekly_xp_totals (
     week_start timestamptz NOT NULL,
     xp integer NOT NULL,
     -- week_start comes first, so that one week's keys share few index pages.
-    PRIMARY KEY (week_start, user_id)
+    PRIMARY KEY (week_start, user_id) INCLUDE (xp)
 );
 CREATE INDEX ON weekly_xp_totals (week_start, xp) INCLUDE (user_id);
 CREATE INDEX ON weekly_xp_totals (user_id);

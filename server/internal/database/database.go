@@ -37,6 +37,11 @@ func OpenConfig(ctx context.Context, poolConfig *pgxpool.Config) (*DB, error) {
 	if poolConfig.ConnConfig.ConnectTimeout == 0 {
 		poolConfig.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}
+	poolConfig.AfterConnect = func(ctx context.Context, conn *pgx.Conn) error {
+		// Compiling a query or starting parallel workers takes longer than any of these queries runs.
+		_, err := conn.Exec(ctx, "SET jit = off; SET max_parallel_workers_per_gather = 0")
+		return err
+	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)

@@ -32,11 +32,6 @@ func (p Point) DistanceM(other Point) float64 {
 	return orbgeo.DistanceHaversine(p.ToOrb(), other.ToOrb())
 }
 
-// BearingDeg returns the direction from p to other in degrees clockwise from north, in [-180, 180].
-func (p Point) BearingDeg(other Point) float64 {
-	return orbgeo.Bearing(p.ToOrb(), other.ToOrb())
-}
-
 // Interpolate returns the point at fraction of the segment from p to other.
 func (p Point) Interpolate(other Point, fraction float64) Point {
 	return Point{p.Lat() + (other.Lat()-p.Lat())*fraction, wrapDeg(p.Lon() + wrapDeg(other.Lon()-p.Lon())*fraction)}

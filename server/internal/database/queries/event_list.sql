@@ -47,13 +47,14 @@ LIMIT @row_limit;
 
 -- name: ListMapEvents :many
 WITH events_in_box AS NOT MATERIALIZED (
-    SELECT events.id, events.visibility, events.starts_at FROM events
+    SELECT events.id, events.visibility, events.ends_at FROM events
     WHERE events.cancelled_at IS NULL AND events.ends_at > @now
         AND events.lat >= @min_lat AND events.lat <= @max_lat AND events.lon >= @min_lon AND events.lon <= @max_lon
 ), public_events AS (
     SELECT events_in_box.id FROM events_in_box
     WHERE events_in_box.visibility = 'public'
-    ORDER BY events_in_box.starts_at
+    -- Ordering by starts_at would scan every past event.
+    ORDER BY events_in_box.ends_at
     LIMIT @row_limit
 )
 SELECT sqlc.embed(summaries), rsvps.status AS rsvp_status

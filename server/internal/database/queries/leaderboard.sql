@@ -30,7 +30,8 @@ WITH members AS MATERIALIZED (
     SELECT users.id, users.display_name, users.avatar_url, users.xp AS total_xp,
         (CASE WHEN @is_weekly::boolean THEN (
             SELECT weekly.xp FROM weekly_xp_totals AS weekly
-            WHERE weekly.user_id = users.id AND weekly.week_start = date_trunc('week', @now::timestamptz, 'UTC')
+            -- As a subquery, the week is computed once instead of for each member.
+            WHERE weekly.user_id = users.id AND weekly.week_start = (SELECT date_trunc('week', @now::timestamptz, 'UTC'))
         ) ELSE users.xp END)::integer AS period_xp
     FROM memberships
     -- LIMIT keeps the planner from scanning all users for a large group.
