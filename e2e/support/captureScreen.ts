@@ -25,6 +25,7 @@ async function waitUntilSettled(page: Page) {
 
 /** Saves the current screen as screenshots/<name>.<light|dark|small>.png. */
 export async function captureScreen({ page }: AppPage, name: string) {
+  await page.evaluate(() => document.getElementById('development-menu')?.remove());
   // A phone has no hover state.
   await page.mouse.move(0, 0);
   for (const variant of variants) {
@@ -33,7 +34,6 @@ export async function captureScreen({ page }: AppPage, name: string) {
     await waitUntilSettled(page);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${name}.${variant.name}.png`,
-      style: '#development-menu { display: none }',
     });
   }
   await page.emulateMedia({ colorScheme: 'light' });

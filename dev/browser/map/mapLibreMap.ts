@@ -60,6 +60,13 @@ export function createMap(
   }
   map.on('error', ({ error }) => console.error(error.message));
   map.on('style.load', reportViewport);
+  let width = container.clientWidth;
+  map.on('resize', () => {
+    // Unlike a phone, a browser window changes its width. A covered screen has none.
+    if (container.clientWidth === 0 || container.clientWidth === width) return;
+    width = container.clientWidth;
+    moveCamera(map, { ...getProps().camera, animationMs: 0 });
+  });
   map.on('moveend', reportViewport);
   map.on('movestart', ({ originalEvent }) => originalEvent && getProps().onGesture());
   addPressHandlers(map, getProps);
