@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { MapCanvas, MapPin, type MapCamera, type MapCanvasProps } from '@/components/map';
 import { calculateBoundingBox, type LatLon } from '@/domain/geometry';
 import { fixedColors } from '@/theme';
@@ -15,12 +14,10 @@ interface RouteLineMapProps extends Pick<MapCanvasProps, 'insets' | 'isInteracti
 export function RouteLineMap({ geometry, highlightedPosition, camera, ...mapProps }: RouteLineMapProps): ReactNode {
   const lines = useMemo(() => [{ id: 'route', points: geometry }], [geometry]);
   const bounds = useMemo(() => calculateBoundingBox(geometry), [geometry]);
-  // A new revision fits the line again after a resize, as in split screen.
-  const revision = useWindowDimensions().height;
   const markers = buildRouteEndMarkers(geometry);
   if (highlightedPosition) {
     const content = <MapPin icon="ellipse" label="Selected point" color={fixedColors.navy} size={20} />;
     markers.push({ id: 'highlight', position: highlightedPosition, content });
   }
-  return <MapCanvas {...mapProps} camera={camera ?? { bounds, revision }} lines={lines} markers={markers} />;
+  return <MapCanvas {...mapProps} camera={camera ?? { bounds }} lines={lines} markers={markers} />;
 }

@@ -48,7 +48,7 @@ export function PrivacySettings(): ReactNode {
       <ListRow
         icon="ban-outline"
         tone="error"
-        title="Blocked people"
+        title="Blocked drivers"
         onPress={() => navigation.navigate('BlockedUsers')}
       />
       <ListRow
