@@ -27,18 +27,17 @@ function estimateReappearanceM(coverageGaps: CoverageGap[], route: RoutePosition
   return (gapEndsM.length > 0 ? Math.min(...gapEndsM) : route.routeProgressM) + COVERAGE_EDGE_TOLERANCE_M;
 }
 
-/** Returns the cars on the route, front first. A ranked car moves up only when it is clearly past the one before it. */
+/** Returns the cars on the route, front first. A ranked car moves up only when it is clearly past one before it. */
 export function updateRoadOrder({ plan, positions, roadOrder, coverageGaps }: Participation, nowMs: number): string[] {
   const cars: { userId: string; progressM: number; overtakeProgressM: number }[] = [];
   for (const userId of new Set([...roadOrder, ...Object.keys(positions)])) {
     const position = positions[userId];
     const progressM = estimateProgressM(plan, position, nowMs);
     if (!position?.route || progressM === null) continue;
-    let index = cars.length;
     const thresholdName = roadOrder.includes(userId) ? 'overtakeProgressM' : 'progressM';
-    while (index > 0 && progressM > cars[index - 1][thresholdName]) index--;
+    const passedIndex = cars.findIndex((car) => progressM > car[thresholdName]);
     const isCurrent = nowMs - position.timeMs <= MAX_CURRENT_POSITION_AGE_MS;
-    cars.splice(index, 0, {
+    cars.splice(passedIndex === -1 ? cars.length : passedIndex, 0, {
       userId,
       progressM,
       overtakeProgressM: isCurrent
