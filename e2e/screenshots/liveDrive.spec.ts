@@ -96,7 +96,10 @@ test('a driver’s live drive', async ({ openApp }) => {
   alex.sendFrame({ type: 'alert', alert: { id: randomUUID(), type: 'regroup' } });
   await expect(app.getButton('OK')).toBeVisible();
   await captureScreen(app, 'liveDrive/alert');
+  await app.pressButton('OK');
   await app.pressButton('Minimize');
+  mia.sendFrame({ type: 'alert', alert: { id: randomUUID(), type: 'wait' } });
+  await expect(app.getButton('OK')).toBeVisible();
   await captureScreen(app, 'liveDrive/minimized-alert');
   await app.pressButton('OK');
   await captureScreen(app, 'liveDrive/minimized');

@@ -5,20 +5,21 @@ import { createTestAccount, expect, test } from '../support/fixtures';
 const APP_API_PATTERN = /^\/(?!basemap)/;
 const id = randomUUID();
 
-/** The screens whose own specs capture no load states: their link, and the button that leads on from it. */
+/** Each screen's link, and the button that leads on from it. */
 const screens: Record<string, [path: string, buttonName?: RegExp]> = {
   map: ['/'],
-  inbox: ['/', /^Inbox/],
+  inbox: ['/inbox'],
   groups: ['/groups'],
   group: [`/g/${id}`],
   event: [`/e/${id}`],
   'live-drive': [`/live/${id}`],
   car: [`/c/${id}`],
   'own-profile': ['/profile'],
-  leaderboard: ['/profile', /^Leaderboard/],
-  routes: ['/profile', /^Routes/],
+  leaderboard: ['/leaderboard'],
+  routes: ['/routes'],
+  route: [`/routes/${id}`],
   blocked: ['/settings', /^Blocked drivers/],
-  subscription: ['/settings', /^Subscription/],
+  subscription: ['/subscription'],
 };
 
 for (const [name, [path, buttonName]] of Object.entries(screens)) {

@@ -6,7 +6,7 @@ import { formatSize } from '@/components/offlineMap/regionStatus';
 import { Button, Column, Screen, ScreenFooter, ScreenHeader, Typography } from '@/components/ui';
 import type { BoundingBox } from '@/domain/geometry';
 import { cropViewBounds, estimateRegionSizeMB, type ViewRectangle } from '@/domain/offlineRegion';
-import { useLocationName } from '@/hooks/geocoding';
+import { useReverseGeocoding } from '@/hooks/geocoding';
 import { useUserPosition } from '@/hooks/location';
 import { useOfflineQuotaGate, useOfflineRegions } from '@/hooks/offlineRegions';
 import { useServices } from '@/hooks/useServices';
@@ -24,9 +24,9 @@ export function OfflineRegionEditorScreen({ navigation }: ScreenProps<'OfflineRe
   const camera = useDefaultCamera(userPosition, REGION_ZOOM);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [rectangle, setRectangle] = useState(initialRectangle);
-  const locationName = useLocationName(viewport?.center ?? null);
+  const centerLocation = useReverseGeocoding(viewport?.center ?? null).data;
 
-  const name = locationName ?? `Region ${regions.length + 1}`;
+  const name = centerLocation?.settlementName ?? `Region ${regions.length + 1}`;
   const bbox = viewport && cropViewBounds(viewport.bounds, rectangle);
   const sizeMB = bbox ? estimateRegionSizeMB(bbox) : 0;
   const isOversized = sizeMB > quota.maxRegionSizeMB;
