@@ -28,8 +28,9 @@ export const vehicleLayers: RendererLayer[] = [
       textFont,
       textSize: 12,
       textMaxWidth: 20,
-      textAnchor: 'top',
-      textOffset: [0, 2.3],
+      // In a line of cars, a label moves to a free side instead of being hidden.
+      textVariableAnchor: ['top', 'left', 'right', 'bottom'],
+      textRadialOffset: 2.6,
       textColor: fixedColors.white,
       textOpacity: ['get', 'labelOpacity'],
       iconImage: 'labelBackground',
