@@ -103,5 +103,8 @@ func (l featureList) encodeTile(tile maptile.Tile) ([]byte, error) {
 	layers.Clip(orb.Bound{Max: orb.Point{mvt.DefaultExtent, mvt.DefaultExtent}}.Pad(tileBuffer))
 	layers.Simplify(simplify.DouglasPeucker(simplifyTolerance))
 	layers.RemoveEmpty(1, 100)
+	for _, layer := range layers {
+		layer.Version = 2
+	}
 	return mvt.Marshal(layers)
 }
