@@ -13,7 +13,7 @@ export interface CueInstruction {
 }
 
 export interface JoinInstruction {
-  /** 'approach' applies until the car first reaches the route. */
+  /** 'approach' applies until the car first reaches the route before its finish zone. */
   kind: 'approach' | 'offRoute';
   target: LatLon;
   /** In a straight line. */
@@ -38,7 +38,7 @@ export function buildInstruction(
   fix: LocationFix,
 ): Instruction {
   if (progress.hasFinished) return { kind: 'arrived' };
-  if (progress.hypotheses.length === 0) return buildJoinInstruction('approach', route.points[0], fix);
+  if (!progress.canFinish) return buildJoinInstruction('approach', route.points[0], fix);
   if (progress.isOffRoute) {
     return buildJoinInstruction('offRoute', findRejoinPoint(route, progress.routeProgressM, toLatLon(fix)), fix);
   }

@@ -112,6 +112,17 @@ it('points to the start until the route is reached', async () => {
   expect(services.device.speech.spokenTexts).toEqual(['The route starts 3 kilometres ahead.']);
 });
 
+it('points to the start for a car that is parked beyond the end of the route', async () => {
+  const services = await startGuidance(junctionRoute);
+
+  await driveThrough(services, [
+    [1000, 3010],
+    [1000, 3020],
+  ]);
+
+  expect(getGuidance()?.instruction).toMatchObject({ kind: 'approach', target: junctionRoute.geometry[0] });
+});
+
 it('warns once off route and says when the car is back', async () => {
   const services = await startGuidance(
     buildRoute([
