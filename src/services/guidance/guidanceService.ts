@@ -49,12 +49,15 @@ export class GuidanceService implements UserScopedService {
     return this.stopGuidance();
   }
 
+  isFollowing(route: RouteLine): boolean {
+    return JSON.stringify(this.followed?.route.geometry) === JSON.stringify(route.geometry);
+  }
+
   /** Keeps the progress if the same line is already being followed and is not finished. */
   async followRoute(route: RouteLine): Promise<void> {
     const { userId, followed } = this;
     if (!userId) throw new Error('followRoute was called without an active user');
-    const isSameLine = JSON.stringify(followed?.route.geometry) === JSON.stringify(route.geometry);
-    if (isSameLine && !followed?.checkpoint.progress.hasFinished) return;
+    if (this.isFollowing(route) && !followed?.checkpoint.progress.hasFinished) return;
     this.setRoute(userId, route, storage.initialCheckpoint);
     await storage.writeGuidedRoute(this.core.database, userId, route);
   }

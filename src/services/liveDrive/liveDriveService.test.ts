@@ -95,6 +95,26 @@ it('keeps the driver’s own guidance in the drive of an event without a route',
   expect(useGuidanceStore.getState().guidance?.route).toEqual(plan.route);
 });
 
+it('stops the guidance along the drive’s route after Leave', async () => {
+  const { services } = await joinWithFrozenTimers();
+  services.liveDrive.getClient()!.replacePlan(buildTestPlan(buildGridRoute([0, 0], [5000, 0])));
+
+  await services.liveDrive.leaveDrive();
+
+  expect(useGuidanceStore.getState().guidance).toBeNull();
+});
+
+it('keeps the guidance along another route after Leave', async () => {
+  const { services } = await joinWithFrozenTimers();
+  services.liveDrive.getClient()!.replacePlan(buildTestPlan(buildGridRoute([0, 0], [5000, 0])));
+  const ownRoute = buildTestPlan(buildGridRoute([0, 0], [0, 5000])).route!;
+  await services.guidance.followRoute(ownRoute);
+
+  await services.liveDrive.leaveDrive();
+
+  expect(useGuidanceStore.getState().guidance?.route).toEqual(ownRoute);
+});
+
 it('ends sharing when the recording is stopped', async () => {
   const { device, services, runLocationTask } = await joinWithFrozenTimers();
   await runLocationTask(services, 1);

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { Event, LiveDrive } from '@/domain/apiTypes';
-import { buildDrivePlan } from '@/domain/liveDrive/drivePlan';
+import { buildDrivePlan, type DrivePlan } from '@/domain/liveDrive/drivePlan';
 import { createParticipation, type Participation } from '@/domain/liveDrive/participation';
 import { useLiveDriveStore } from '@/store/liveDrive.store';
 import { describeErrorCode } from '@/utils/errorMessages';
@@ -110,7 +110,7 @@ export class LiveDriveService implements UserScopedService {
     clearInterval(this.timer);
     useLiveDriveStore.setState({ participation: null });
     this.core.locationStream.synchronize().catch(logError('stop location updates'));
-    if (plan?.route) this.guidance.stopGuidance().catch(logError('stop guidance'));
+    this.stopPlanGuidance(plan).catch(logError('stop guidance'));
 
     const hasFinished = sharing.status === 'finished';
     await this.storage.deleteParticipation(
@@ -132,7 +132,12 @@ export class LiveDriveService implements UserScopedService {
     const hasChanged = sharing.status !== previous.sharing.status || plan?.routeVersion !== previous.plan?.routeVersion;
     if (!hasChanged || sharing.status !== 'sharing') return;
     if (plan?.route) await this.guidance.followRoute(plan.route);
-    else if (previous.plan?.route) await this.guidance.stopGuidance();
+    else await this.stopPlanGuidance(previous.plan);
+  }
+
+  /** Guidance along another route, which the driver started, continues. */
+  private async stopPlanGuidance(plan: DrivePlan | null): Promise<void> {
+    if (plan?.route && this.guidance.isFollowing(plan.route)) await this.guidance.stopGuidance();
   }
 
   private handleTermination(liveDriveId: string, errorCode: string): void {
