@@ -12,6 +12,7 @@ async function startAsOrganizer() {
   const device = createFakeDevice();
   const { eventSync } = await startServices(device, organizer);
   return {
+    organizer,
     event,
     device,
     checkInQueue: eventSync.checkInQueue,
@@ -62,12 +63,34 @@ it('continues after a check-in that the server refuses', async () => {
   expect(await isCheckedInOnServer()).toBe(true);
 });
 
-it('deletes the unsent check-ins at sign-out', async () => {
+it('sends a check-in that was unsent at sign-out after the next sign-in', async () => {
+  const { organizer, device, checkIn, restartOffline, isCheckedInOnServer } = await startAsOrganizer();
+  const services = await restartOffline();
+  await services.eventSync.checkInQueue.addCheckIn(checkIn);
+  await services.auth.signOut('unauthorized');
+
+  await (await startServices(device, organizer)).eventSync.checkInQueue.sendCheckIns();
+
+  expect(await isCheckedInOnServer()).toBe(true);
+});
+
+it('gives another account none of the unsent check-ins', async () => {
+  const { checkIn, restartOffline } = await startAsOrganizer();
+  const services = await restartOffline();
+  await services.eventSync.checkInQueue.addCheckIn(checkIn);
+  await services.auth.signOut('unauthorized');
+
+  await services.auth.signIn(await createTestAccount('Tom Becker'));
+
+  expect(usePendingCheckInsStore.getState().checkIns).toEqual([]);
+});
+
+it('deletes the unsent check-ins with the account', async () => {
   const { checkIn, restartOffline } = await startAsOrganizer();
   const services = await restartOffline();
   await services.eventSync.checkInQueue.addCheckIn(checkIn);
 
-  await services.auth.signOut('unauthorized');
+  await services.auth.signOut('accountDeleted');
 
   expect(await services.database.readRows('SELECT * FROM pending_check_ins')).toEqual([]);
 });

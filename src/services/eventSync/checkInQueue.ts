@@ -1,7 +1,7 @@
 import type { CheckIn } from '@/domain/checkIn';
 import { hasErrorStatus } from '../api/client';
 import { setCheckIn } from '../api/events';
-import type { UserScopedService } from '../auth/userScopedService';
+import type { SignOutReason, UserScopedService } from '../auth/userScopedService';
 import type { CoreServices } from '../coreServices';
 import { showFailureToast } from '../feedback';
 import { CheckInStorage } from './checkInStorage';
@@ -22,10 +22,11 @@ export class CheckInQueue implements UserScopedService {
     await this.storage.loadCheckIns();
   }
 
-  async deactivate(): Promise<void> {
+  async deactivate(_userId: string, reason: SignOutReason): Promise<void> {
     const { storage } = this;
     this.storage = null;
-    await storage?.deleteAllCheckIns();
+    if (reason === 'accountDeleted') await storage?.deleteAllCheckIns();
+    else storage?.unloadCheckIns();
   }
 
   /** Resolves once checkIn is saved on the phone. */

@@ -25,6 +25,11 @@ export class CheckInStorage {
     usePendingCheckInsStore.setState({ checkIns: rows.flatMap((row) => JSON.parse(row.content) as CheckIn[]) });
   }
 
+  /** Empties the store and keeps the row for the user's next sign-in. */
+  unloadCheckIns(): void {
+    usePendingCheckInsStore.setState({ checkIns: [] });
+  }
+
   listCheckIns(): readonly CheckIn[] {
     return usePendingCheckInsStore.getState().checkIns;
   }

@@ -7,7 +7,7 @@ import { createSerialQueue } from '@/utils/serialQueue';
 import { hasErrorStatus } from '../api/client';
 import { getEvent, listEvents, reportReadiness } from '../api/events';
 import { invalidateResources } from '../api/queryClient';
-import type { UserScopedService } from '../auth/userScopedService';
+import type { SignOutReason, UserScopedService } from '../auth/userScopedService';
 import type { CoreServices } from '../coreServices';
 import { CheckInQueue } from './checkInQueue';
 import { buildReminders } from './eventReminders';
@@ -67,11 +67,11 @@ export class EventSyncService implements UserScopedService {
     this.startSync();
   }
 
-  async deactivate(): Promise<void> {
+  async deactivate(userId: string, reason: SignOutReason): Promise<void> {
     for (const unsubscribe of this.unsubscribers.splice(0)) unsubscribe();
     const { storage } = this;
     this.storage = null;
-    await this.checkInQueue.deactivate();
+    await this.checkInQueue.deactivate(userId, reason);
     await this.enqueue(async () => {
       await storage?.deleteAllEvents();
       await this.core.device.reminders.replaceReminders([]);
