@@ -1,6 +1,7 @@
 import type { EventSummary } from '@/domain/apiTypes';
 import {
   appendZoneLabel,
+  findTimeZoneAt,
   formatEventCountdown,
   formatTimeInZone,
   parseDeparture,
@@ -30,6 +31,13 @@ it('labels a time only if the phone’s clock differs', () => {
 
   expect(appendZoneLabel('8:30', { startsAt, timeZone: getDeviceTimeZone() })).toBe('8:30');
   expect(appendZoneLabel('8:30', { startsAt, timeZone: 'Australia/Lord_Howe' })).toBe('8:30 (Lord Howe time)');
+});
+
+it.each([
+  ['in Andorra', { lat: 42.55, lon: 1.58 }, timeZone],
+  ['at sea', { lat: 40, lon: -40 }, getDeviceTimeZone()],
+])('finds the time zone for a point %s', (_location, coordinate, expected) => {
+  expect(findTimeZoneAt(coordinate)).toBe(expected);
 });
 
 it('puts a departure shortly after midnight on the next day', () => {

@@ -5,6 +5,7 @@ import utc from 'dayjs/plugin/utc';
 import type { Coordinate, Event, EventSummary } from '@/domain/apiTypes';
 import { hasEventEnded } from '@/domain/event';
 import { joinDetails } from './text';
+import { getDeviceTimeZone } from './time';
 
 extend(utc);
 extend(timezone);
@@ -16,9 +17,10 @@ export const TIME_FORMAT = 'HH:mm';
 const MS_PER_MINUTE = 60_000;
 const MAX_OVERNIGHT_DELAY_HOURS = 6;
 
-/** Approximate near a border between zones. */
+/** Approximate near a border between zones. A point at sea, whose zone has no name, gets the phone's. */
 export function findTimeZoneAt({ lat, lon }: Coordinate): string {
-  return lookUpTimeZone(lat, lon);
+  const timeZone = lookUpTimeZone(lat, lon);
+  return timeZone.startsWith('Etc/') ? getDeviceTimeZone() : timeZone;
 }
 
 export function convertToZone(instant: string | number, timeZone: string): Dayjs {
