@@ -4,7 +4,7 @@ import { ConvoySheet } from '@/components/liveDrive/ConvoySheet';
 import { StatusBanner } from '@/components/shell/StatusBanner';
 import { getEvent, listEvents, saveRsvp } from '@/services/api/events';
 import { approveMember, joinGroup } from '@/services/api/groups';
-import { listLiveDrives } from '@/services/api/liveDrives';
+import { listLiveDrives, startLiveDrive } from '@/services/api/liveDrives';
 import type { MapRendererProps } from '@/services/device/map/mapRenderer';
 import { useRecorderStore } from '@/store/recorder.store';
 import { FakeLiveServer } from '@/testing/liveDrive/fakeLiveServer';
@@ -176,4 +176,16 @@ it('renders only the map and the convoy sheet for a position frame of 100 cars',
   const otherElements = listElements().filter((element) => !expectedElements.has(element));
   expect(otherElements.filter(({ props }) => !propsBefore.has(props)).length).toBe(0);
   expect(listVehicleTitles()).toHaveLength(100);
+});
+
+it('joins a running drive from the inbox with one tap', async () => {
+  const [owner, member] = await Promise.all([createTestAccount('Alex Morgan'), createTestAccount('Tom Becker')]);
+  await startLiveDrive(owner.api, { groupId: (await createTestGroup(owner, [member])).id });
+  await renderApp(member);
+  await pressButton(/^Inbox/);
+  await screen.findByText(/^Live drive started/);
+
+  fireEvent.press(await screen.findByText('Join live drive'));
+
+  expect(await screen.findByLabelText('Leave')).toBeOnTheScreen();
 });

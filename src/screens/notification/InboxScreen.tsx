@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { RunningDriveCard } from '@/components/liveDrive/RunningDriveCard';
 import { NotificationCard } from '@/components/notification/NotificationCard';
 import { PagedList, Screen, ScreenHeader, SectionHeader, SkeletonCards } from '@/components/ui';
 import type { Notification } from '@/domain/apiTypes';
@@ -31,12 +32,15 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
         query={query}
         keyExtractor={(notification) => notification.id}
         header={
-          unreadCount > 0 && (
-            <SectionHeader
-              title={`${unreadCount} unread`}
-              action={{ label: 'Mark all as read', onPress: markAllRead.mutate }}
-            />
-          )
+          <>
+            <RunningDriveCard />
+            {unreadCount > 0 && (
+              <SectionHeader
+                title={`${unreadCount} unread`}
+                action={{ label: 'Mark all as read', onPress: markAllRead.mutate }}
+              />
+            )}
+          </>
         }
         renderItem={(notification) => (
           <NotificationCard notification={notification} nowMs={nowMs} onPress={() => openNotification(notification)} />
