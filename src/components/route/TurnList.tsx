@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CueIcon } from '@/components/guidance/CueIcon';
 import { Column, Touchable, Typography } from '@/components/ui';
+import { ListCell } from '@/components/ui/ListCell';
 import type { Maneuver } from '@/domain/apiTypes';
 import { useDistanceUnit } from '@/hooks/useCurrentUser';
 import { createStyleHook, radii, spacing } from '@/theme';
@@ -56,6 +57,7 @@ export function TurnList({ maneuvers, selectedIndex, onSelect }: TurnListProps):
     <FlashList
       data={maneuvers}
       extraData={selectedIndex}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => renderManeuver(item, index)}
       contentContainerStyle={{ paddingTop: spacing.sm, paddingBottom: bottom + spacing.sm }}
     />
