@@ -46,7 +46,7 @@ function buildContent(instruction: Instruction | null, routeName: string, unit: 
 }
 
 /** The next turn of the route that guidance follows, and the one after it. */
-export function TurnCard(): ReactNode {
+export function TurnCard({ showsNextCue = true }: { showsNextCue?: boolean }): ReactNode {
   const guidance = useGuidanceStore((state) => state.guidance);
   const unit = useDistanceUnit();
   const { colors } = useTheme();
@@ -66,7 +66,7 @@ export function TurnCard(): ReactNode {
           </Typography>
         </Column>
       </Row>
-      {nextCue && (
+      {showsNextCue && nextCue && (
         <Row gap="sm" style={styles.nextCue}>
           <CueIcon type={nextCue.type} size={18} />
           <Typography variant="rowTitle" color="white" numberOfLines={1} style={styles.nextCueText}>

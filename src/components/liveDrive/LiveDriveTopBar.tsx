@@ -23,7 +23,7 @@ export function LiveDriveTopBar({
   return (
     <Column gap="sm" style={styles.bar}>
       <View onLayout={({ nativeEvent }) => onTurnCardHeightChange(nativeEvent.layout.height)}>
-        {!(alert && isCompact) && <TurnCard />}
+        {!(alert && isCompact) && <TurnCard showsNextCue={!isCompact} />}
       </View>
       {alert ? (
         <AlertCard alert={alert} isFloating />
