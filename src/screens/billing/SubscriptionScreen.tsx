@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { ProBenefits } from '@/components/billing/ProBenefits';
 import { StoreTransactionNotice } from '@/components/billing/StoreTransactionNotice';
-import { Button, Card, ListRow, Pill, RowGroup, ScrollScreen, SectionHeader } from '@/components/ui';
+import { Button, Card, ListRow, Notice, Pill, RowGroup, ScrollScreen, SectionHeader } from '@/components/ui';
 import type { Subscription } from '@/domain/apiTypes';
 import { useStoreTransaction, useSubscription } from '@/hooks/billing';
 import { useRouteGenerationQuota } from '@/hooks/routeGeneration';
@@ -24,7 +24,7 @@ function describeProPeriod(subscription: Subscription | undefined): string {
 
 export function SubscriptionScreen(): ReactNode {
   const { isPro } = useCurrentUser();
-  const { data: subscription, refetch } = useSubscription();
+  const { data: subscription, isLoadingError, refetch } = useSubscription();
   const quota = useRouteGenerationQuota().data;
   const transaction = useStoreTransaction();
   const runWithPro = useProGate();
@@ -64,6 +64,13 @@ export function SubscriptionScreen(): ReactNode {
           />
         )}
       </RowGroup>
+      {isLoadingError && (
+        <Notice
+          tone="error"
+          message="Couldn’t load your plan’s details."
+          action={{ label: 'Retry', onPress: () => void refetch() }}
+        />
+      )}
       <SectionHeader title={isPro ? 'Included' : 'With Camber Pro'} />
       <Card>
         <ProBenefits />
