@@ -29,7 +29,7 @@ test('map tab', async ({ openApp, apiServer }) => {
   await captureScreen(app, 'routes/map');
   // captureScreen ends with a change of theme, after which the map draws its lines again.
   await expect(async () => {
-    await pressMapAt(app, line.geometry[0]);
+    await pressMapAt(app, line.geometry[Math.floor(line.geometry.length * 0.6)]);
     await expect(app.getText(/^(Your|Community) route$/)).toBeVisible({ timeout: 3000 });
   }).toPass({ timeout: 40_000 });
   await captureScreen(app, 'routes/map-route');
