@@ -104,6 +104,19 @@ it('stops the guidance along the drive’s route after Leave', async () => {
   expect(useGuidanceStore.getState().guidance).toBeNull();
 });
 
+it('keeps guiding a car that is still on the road when the drive ends', async () => {
+  const { server, services, runLocationTask } = await joinWithFrozenTimers();
+  await runLocationTask(services, 1);
+  const plan = buildTestPlan(buildGridRoute([0, 0], [5000, 0]));
+  services.liveDrive.getClient()!.replacePlan(plan);
+
+  server.broadcastFrame({ type: 'error', code: 'live_drive_ended', message: '', isTerminal: true });
+  server.flushFrames();
+
+  expect(services.liveDrive.getClient()).toBeNull();
+  expect(useGuidanceStore.getState().guidance?.route).toEqual(plan.route);
+});
+
 it('keeps the guidance along another route after Leave', async () => {
   const { services } = await joinWithFrozenTimers();
   services.liveDrive.getClient()!.replacePlan(buildTestPlan(buildGridRoute([0, 0], [5000, 0])));

@@ -20,6 +20,8 @@ import { ParticipationStorage } from './participationStorage';
 
 const TIMER_INTERVAL_MS = 1000;
 
+type ReleaseReason = 'userLeft' | 'driveEnded' | 'refused';
+
 /** Connects the user's one live drive to the location stream, the store, storage, speech and guidance. */
 export class LiveDriveService implements UserScopedService {
   private userId: string | null = null;
@@ -82,7 +84,7 @@ export class LiveDriveService implements UserScopedService {
 
   async leaveDrive(): Promise<void> {
     this.client?.leaveDrive();
-    await this.releaseClient(true);
+    await this.releaseClient('userLeft');
   }
 
   private startClient(participation: Participation): void {
@@ -103,19 +105,20 @@ export class LiveDriveService implements UserScopedService {
     client.runDueWork();
   }
 
-  private async releaseClient(hasLeft: boolean): Promise<void> {
+  private async releaseClient(reason: ReleaseReason): Promise<void> {
     if (!this.client) return;
     const { userId, drive, sharing, plan } = this.client.getParticipation();
     this.client = null;
     clearInterval(this.timer);
     useLiveDriveStore.setState({ participation: null });
     this.core.locationStream.synchronize().catch(logError('stop location updates'));
-    this.stopPlanGuidance(plan).catch(logError('stop guidance'));
+    const isStillDriving = reason === 'driveEnded' && sharing.status === 'sharing';
+    if (!isStillDriving) this.stopPlanGuidance(plan).catch(logError('stop guidance'));
 
     const hasFinished = sharing.status === 'finished';
     await this.storage.deleteParticipation(
       userId,
-      hasLeft || hasFinished ? { liveDriveId: drive.id, hasFinished } : null,
+      reason === 'userLeft' || hasFinished ? { liveDriveId: drive.id, hasFinished } : null,
     );
     this.leaveReporter.deliverReports();
     if (this.userId) invalidateResources(this.core.queryClient, ['liveDrives', 'groups', 'events']);
@@ -143,9 +146,10 @@ export class LiveDriveService implements UserScopedService {
   private handleTermination(liveDriveId: string, errorCode: string): void {
     const message = `${describeErrorCode(errorCode)} Location sharing is off.`;
     useLiveDriveStore.setState({ termination: { liveDriveId, errorCode } });
-    this.releaseClient(false).catch(logError('end live drive'));
+    const hasEnded = errorCode === 'live_drive_ended';
+    this.releaseClient(hasEnded ? 'driveEnded' : 'refused').catch(logError('end live drive'));
     this.core.device.speech.speak(message);
-    (errorCode === 'live_drive_ended' ? showSuccessToast : showFailureToast)(message);
+    (hasEnded ? showSuccessToast : showFailureToast)(message);
   }
 
   private async refreshPlan(client: LiveDriveClient): Promise<void> {
