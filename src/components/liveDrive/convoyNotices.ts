@@ -50,6 +50,11 @@ export function buildProblemNotice(
   return { tone: 'warning', icon: 'git-branch-outline', title, message: 'Their car is still on the map' };
 }
 
+function describeReachedCount(reachedCount: number, carCount: number): string {
+  if (reachedCount === 0) return 'No car has reached it yet';
+  return `${reachedCount} of ${formatCount(carCount, 'car')} ${reachedCount === 1 ? 'has' : 'have'} reached it`;
+}
+
 export function buildNextStopNotice(
   { plan }: Participation,
   cars: ConvoyCar[],
@@ -62,6 +67,6 @@ export function buildNextStopNotice(
     stop.distanceM > 0
       ? `${stop.name ?? 'Finish'} in ${formatDistanceInUnit(stop.distanceM / 1000, unit)}`
       : `At ${stop.name ?? 'the finish'}`;
-  const message = `${stop.reachedCount} of ${formatCount(activeCars.length, 'car')} ${stop.reachedCount === 1 ? 'has' : 'have'} reached it`;
+  const message = describeReachedCount(stop.reachedCount, activeCars.length);
   return { tone: 'neutral', icon: stop.name === null ? 'flag-outline' : 'location-outline', title, message };
 }
