@@ -1,5 +1,7 @@
 import type { Event, EventSummary, Rsvp, RunGroup } from './apiTypes';
 
+const STARTING_SOON_THRESHOLD_MS = 2 * 60 * 60_000;
+
 export function findRsvp(event: Event, userId: string): Rsvp | undefined {
   return event.attendees.find((attendee) => attendee.user.id === userId);
 }
@@ -11,6 +13,11 @@ export function findRunGroup(event: Event, userId: string): RunGroup | undefined
 
 export function listGoingAttendees(event: Event): Rsvp[] {
   return event.attendees.filter((attendee) => attendee.status === 'going');
+}
+
+/** Also true after the meeting time. */
+export function isEventStartingSoon(event: EventSummary, nowMs: number = Date.now()): boolean {
+  return Date.parse(event.startsAt) - nowMs < STARTING_SOON_THRESHOLD_MS;
 }
 
 export function hasEventEnded(event: EventSummary, nowMs: number = Date.now()): boolean {

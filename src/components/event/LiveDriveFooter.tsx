@@ -7,10 +7,11 @@ import { canEditEvent } from '@/domain/event';
 
 /** A footer that exists only while the user can start or join the event's live drive. */
 export function LiveDriveFooter({ event }: { event: Event }): ReactNode {
-  if (useLiveDriveEntries({ eventId: event.id }, canEditEvent(event)).length === 0) return null;
+  const entry = useLiveDriveEntries({ eventId: event.id }, canEditEvent(event)).at(0);
+  if (!entry) return null;
   return (
     <ScreenFooter>
-      <EventLiveDriveButton eventId={event.id} />
+      <EventLiveDriveButton event={event} entry={entry} />
     </ScreenFooter>
   );
 }

@@ -1,21 +1,34 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui';
-import { canEditEvent } from '@/domain/event';
-import { useEvent } from '@/hooks/events';
-import { useLiveDriveEntries } from './useLiveDriveEntries';
+import type { Event } from '@/domain/apiTypes';
+import { canEditEvent, isEventStartingSoon } from '@/domain/event';
+import { requestConfirmation } from '@/services/feedback';
+import { formatEventDate, formatTimeInZone } from '@/utils/eventTime';
+import { START_ENTRY_ID, type LiveDriveEntry } from './useLiveDriveEntries';
 
-/** Start for an organizer, Join while the event's drive runs, and otherwise nothing. */
-export function EventLiveDriveButton({ eventId }: { eventId: string }): ReactNode {
-  const { data: event } = useEvent(eventId);
-  const entry = useLiveDriveEntries({ eventId }, event !== undefined && canEditEvent(event)).at(0);
-  if (!entry) return null;
+function confirmEarlyStart(event: Event): Promise<boolean> {
+  const meetingTime = `${formatEventDate(event, 'long')} at ${formatTimeInZone(event.startsAt, event.timeZone)}`;
+  return requestConfirmation({
+    title: 'Start the drive early?',
+    message: `You meet on ${meetingTime}. Starting now tells everyone who’s going.`,
+    confirmLabel: 'Start now',
+  });
+}
+
+/** Starts, joins or opens the event's live drive. */
+export function EventLiveDriveButton({ event, entry }: { event: Event; entry: LiveDriveEntry }): ReactNode {
+  async function enterDrive(): Promise<void> {
+    const isEarlyStart = entry.id === START_ENTRY_ID && !isEventStartingSoon(event);
+    if (!isEarlyStart || (await confirmEarlyStart(event))) entry.onPress();
+  }
+
   return (
     <Button
       variant="gradient"
       icon="navigate"
       label={entry.title}
       isLoading={entry.isLoading}
-      onPress={entry.onPress}
+      onPress={() => void enterDrive()}
     />
   );
 }

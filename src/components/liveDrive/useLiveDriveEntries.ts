@@ -5,6 +5,8 @@ import { useJoinLiveDrive } from '@/hooks/useJoinLiveDrive';
 import { useLiveDriveStore } from '@/store/liveDrive.store';
 import { formatCount, joinDetails } from '@/utils/text';
 
+export const START_ENTRY_ID = 'start';
+
 /** A way into a live drive. */
 export interface LiveDriveEntry {
   id: string;
@@ -49,6 +51,12 @@ export function useLiveDriveEntries(scope: LiveDriveInput, canStart: boolean): L
   if (entries.length > 0 || !canStart) return entries;
   const subtitle = 'See each other on the map';
   return [
-    { id: 'start', title: 'Start live drive', subtitle, isLoading: join.isPending, onPress: () => join.mutate(scope) },
+    {
+      id: START_ENTRY_ID,
+      title: 'Start live drive',
+      subtitle,
+      isLoading: join.isPending,
+      onPress: () => join.mutate(scope),
+    },
   ];
 }

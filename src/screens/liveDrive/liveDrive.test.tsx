@@ -72,6 +72,7 @@ it('leads from sign-up through a group and an event to a live drive and its summ
   await screen.findByText('You’re going');
   fireEvent.press(screen.getByRole('tab', { name: 'Cars' }));
   await pressButton('Start live drive');
+  await pressButton('Start now');
   expect(await screen.findByText('Sharing starts at the meeting point')).toBeOnTheScreen();
   expect(useRecorderStore.getState().recording).not.toBeNull();
 
