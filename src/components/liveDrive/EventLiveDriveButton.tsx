@@ -3,14 +3,14 @@ import { Button } from '@/components/ui';
 import type { Event } from '@/domain/apiTypes';
 import { canEditEvent, isEventStartingSoon } from '@/domain/event';
 import { requestConfirmation } from '@/services/feedback';
-import { formatEventDate, formatTimeInZone } from '@/utils/eventTime';
+import { appendZoneLabel, formatEventDate, formatTimeInZone } from '@/utils/eventTime';
 import { START_ENTRY_ID, type LiveDriveEntry } from './useLiveDriveEntries';
 
 function confirmEarlyStart(event: Event): Promise<boolean> {
   const meetingTime = `${formatEventDate(event, 'long')} at ${formatTimeInZone(event.startsAt, event.timeZone)}`;
   return requestConfirmation({
     title: 'Start the drive early?',
-    message: `You meet on ${meetingTime}. Starting now tells everyone who’s going.`,
+    message: `You meet on ${appendZoneLabel(meetingTime, event)}. Starting now tells everyone who’s going.`,
     confirmLabel: 'Start now',
   });
 }
