@@ -10,6 +10,7 @@ import { useConvoy } from '@/hooks/useConvoy';
 import { fixedColors } from '@/theme';
 import { alertStyles } from './alertStyles';
 import { buildConvoyCamera, type CameraMode } from './convoyCamera';
+import { useIsCompactLayout } from './useIsCompactLayout';
 import { useConvoyVehicles } from './useLiveVehicles';
 
 interface ConvoyMapProps extends Pick<MapCanvasProps, 'insets'> {
@@ -42,13 +43,14 @@ function buildHazardMarkers(participation: Participation): MapMarker[] {
 export function ConvoyMap({ cameraMode, cameraRevision, insets, onCameraModeChange }: ConvoyMapProps): ReactNode {
   const convoy = useConvoy({ followsPositions: true });
   const vehicles = useConvoyVehicles(convoy);
+  const isCompact = useIsCompactLayout();
   const plan = convoy?.participation.plan;
   const lines = useMemo(() => (plan?.route ? [{ id: 'route', points: plan.route.geometry, width: 6 }] : []), [plan]);
   const planMarkers = useMemo(() => (plan ? buildPlanMarkers(plan) : []), [plan]);
   if (!convoy) return null;
 
   const { lastFix } = convoy.participation.sharing;
-  const camera = buildConvoyCamera(convoy.participation, cameraMode);
+  const camera = buildConvoyCamera(convoy.participation, cameraMode, isCompact);
   return (
     <MapCanvas
       camera={{ ...camera, revision: cameraRevision }}

@@ -1,6 +1,7 @@
 import type { MapCamera } from '@/components/map';
 import { calculateBoundingBox, toLatLon, type LatLon } from '@/domain/geometry';
 import type { Participation } from '@/domain/liveDrive/participation';
+import { sizes, spacing } from '@/theme';
 
 /** 'manual' holds the last camera, so that the map stays where the user has moved it. */
 export type CameraMode =
@@ -10,9 +11,15 @@ export type CameraMode =
   | { type: 'manual'; camera: MapCamera };
 
 const FOLLOW_ZOOM = 13.5;
+const CAR_MARKER_RADIUS = 20;
+const BUTTON_CLEARANCE = spacing.md + sizes.drivingTarget + CAR_MARKER_RADIUS;
 const WORLD_CAMERA: MapCamera = { center: [35, 0], zoom: 1 };
 
-export function buildConvoyCamera({ positions, sharing, plan }: Participation, mode: CameraMode): MapCamera {
+export function buildConvoyCamera(
+  { positions, sharing, plan }: Participation,
+  mode: CameraMode,
+  isCompact: boolean,
+): MapCamera {
   if (mode.type === 'manual') return mode.camera;
   const followed = (mode.type === 'followCar' && positions[mode.userId]) || sharing.lastFix;
   if (mode.type !== 'fitAll' && followed) return { center: toLatLon(followed), zoom: FOLLOW_ZOOM, isFollowing: true };
@@ -21,5 +28,8 @@ export function buildConvoyCamera({ positions, sharing, plan }: Participation, m
     point ? [toLatLon(point)] : [],
   );
   if (plan && (points.length === 0 || sharing.status === 'onTheWay')) points.push(plan.meetingPoint);
-  return points.length > 0 ? { bounds: calculateBoundingBox(points) } : WORLD_CAMERA;
+  if (points.length === 0) return WORLD_CAMERA;
+  // In a compact layout the only bottom button is within the right margin.
+  const margins = { left: BUTTON_CLEARANCE, right: BUTTON_CLEARANCE, bottom: isCompact ? undefined : BUTTON_CLEARANCE };
+  return { bounds: calculateBoundingBox(points), margins };
 }

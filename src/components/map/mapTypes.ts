@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { BoundingBox, LatLon } from '@/domain/geometry';
+import type { MapInsets } from '@/services/device/map/mapRenderer';
 
 export interface MapLine {
   id: string;
@@ -39,6 +40,8 @@ export interface MapUserLocation {
 /** The camera moves when any of these values changes. */
 export type MapCamera = ({ center: LatLon; zoom?: number } | { bounds: BoundingBox }) & {
   bearingDeg?: number;
+  /** Added to the map's insets. Bounds have a default on each side. */
+  margins?: Partial<MapInsets>;
   /** Moves at constant speed for the time between two fixes. */
   isFollowing?: boolean;
   /** Change it to return to the same target after the user has moved the map. */

@@ -21,13 +21,18 @@ export function buildRendererCamera(
   insets: Partial<MapInsets>,
   isMotionReduced: boolean,
 ): RendererCamera {
-  const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
-  const margin = 'bounds' in camera ? BOUNDS_MARGIN : 0;
+  const defaultMargin = 'bounds' in camera ? BOUNDS_MARGIN : 0;
+  const getPadding = (side: keyof MapInsets): number => (insets[side] ?? 0) + (camera.margins?.[side] ?? defaultMargin);
   const animationMs = camera.isFollowing ? FIX_INTERVAL_MS : ANIMATION_MS;
   return {
     target: convertTarget(camera),
     bearingDeg: camera.bearingDeg ?? 0,
-    padding: { top: top + margin, right: right + margin, bottom: bottom + margin, left: left + margin },
+    padding: {
+      top: getPadding('top'),
+      right: getPadding('right'),
+      bottom: getPadding('bottom'),
+      left: getPadding('left'),
+    },
     animationMs: isMotionReduced ? 0 : animationMs,
     isLinear: camera.isFollowing ?? false,
   };
