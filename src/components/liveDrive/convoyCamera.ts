@@ -10,7 +10,7 @@ export type CameraMode =
   | { type: 'followCar'; userId: string }
   | { type: 'manual'; camera: MapCamera };
 
-const FOLLOW_ZOOM = 13.5;
+const FOLLOW_ZOOM = 14;
 const CAR_MARKER_RADIUS = 20;
 const BUTTON_CLEARANCE = spacing.md + sizes.drivingTarget + CAR_MARKER_RADIUS;
 const WORLD_CAMERA: MapCamera = { center: [35, 0], zoom: 1 };

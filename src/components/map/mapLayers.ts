@@ -28,9 +28,9 @@ export const vehicleLayers: RendererLayer[] = [
       textFont,
       textSize: 12,
       textMaxWidth: 20,
-      // In a line of cars, a label moves to a free side instead of being hidden.
-      textVariableAnchor: ['top', 'left', 'right', 'bottom'],
-      textRadialOffset: 2.6,
+      // A label beside its car could be read as that of the next one.
+      textVariableAnchor: ['top', 'bottom'],
+      textRadialOffset: 2.4,
       textColor: fixedColors.white,
       textOpacity: ['get', 'labelOpacity'],
       iconImage: 'labelBackground',
@@ -52,7 +52,7 @@ export const vehicleLayers: RendererLayer[] = [
     },
   },
   {
-    // As the higher symbol layer it is placed first, so a label that would cover another car is hidden.
+    // As the higher symbol layer it is placed first, so labels avoid the other cars.
     id: 'vehicle-initials',
     type: 'symbol',
     style: {
