@@ -65,7 +65,8 @@ WHERE summaries.id IN (
     SELECT public_events.id FROM public_events
     UNION ALL
     SELECT events_in_box.id FROM events_in_box
-    JOIN user_events ON user_events.event_id = events_in_box.id AND user_events.user_id = @user_id
+    -- A cached plan expects one event in the box, so a join would read user_events again for each.
+    WHERE events_in_box.id = ANY (ARRAY(SELECT user_events.event_id FROM user_events WHERE user_events.user_id = @user_id))
 )
 ORDER BY summaries.starts_at, summaries.id
 LIMIT @row_limit;
