@@ -34,8 +34,7 @@ CREATE INDEX ON events (creator_id);
 CREATE INDEX ON events (group_id, ends_at);
 CREATE INDEX ON events (cover_url) WHERE cover_url IS NOT NULL;
 CREATE INDEX ON events (starts_at, id) WHERE visibility = 'public';
-CREATE INDEX ON events (ends_at) WHERE visibility = 'public';
-CREATE INDEX ON events (lat, lon) WHERE visibility = 'public';
+CREATE INDEX ON events (ends_at, lat, lon) WHERE visibility = 'public';
 
 -- The event's own copy of a route, already trimmed for other people.
 CREATE TABLE event_routes (
