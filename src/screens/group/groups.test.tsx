@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { listMyGroups } from '@/services/api/groups';
+import { listMembers, listMyGroups } from '@/services/api/groups';
 import { countUnreadNotifications } from '@/services/api/notifications';
 import { fillField, pressButton, renderApp } from '@/testing/renderApp';
 import { createTestAccount, type TestAccount } from '@/testing/testAccount';
@@ -53,4 +53,23 @@ it('marks a notification as read and opens its group', async () => {
 
   expect(await screen.findByText('Private group · 2 members')).toBeOnTheScreen();
   await waitFor(async () => expect(await countUnreadNotifications(member.api)).toBe(0));
+});
+
+it('shows a cached list of 2,000 members at once, and mounts only the visible rows', async () => {
+  const { member, group } = await createGroupWithMember();
+  const [template] = (await listMembers(member.api, group.id, { status: 'active' })).items;
+  const items = Array.from({ length: 2000 }, (_, index) => ({
+    ...template,
+    user: { id: String(index), displayName: `Driver ${index}` },
+  }));
+  const { services } = await openGroupsTab(member);
+  fireEvent.press(await screen.findByText(group.name));
+  const seeAllButton = await screen.findByLabelText('See all members');
+  const queryKey = ['groups', 'members', group.id, 'active', ''];
+  services.queryClient.setQueryData(queryKey, { pages: [{ items }], pageParams: [null] });
+
+  fireEvent.press(seeAllButton);
+
+  expect(screen.getByText('Driver 0')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Driver \d+$/).length).toBeLessThan(40);
 });
