@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui';
 import type { Event } from '@/domain/apiTypes';
-import { canEditEvent, isEventStartingSoon } from '@/domain/event';
+import { isEventStartingSoon } from '@/domain/event';
 import { requestConfirmation } from '@/services/feedback';
 import { appendZoneLabel, formatEventDate, formatTimeInZone } from '@/utils/eventTime';
 import { START_ENTRY_ID, type LiveDriveEntry } from './useLiveDriveEntries';
