@@ -5,6 +5,11 @@ import { createFakeDevice, startServices } from './testServices';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// A real server's responses arrive at any time, so React cannot expect every update inside act.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 /** Renders the whole app against the test server, signed in as account if one is given. */
 export async function renderApp(account?: TestAccount, device = createFakeDevice()) {
   const services = await startServices(device, account);
