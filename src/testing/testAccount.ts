@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { Authentication } from '@/domain/apiTypes';
+import type { Authentication, User } from '@/domain/apiTypes';
 import { signUp, updateCurrentUser } from '@/services/api/account';
 import { createApiClient, hasErrorStatus, type ApiClient } from '@/services/api/client';
 
@@ -14,6 +14,18 @@ export function getTestApiUrl(): string {
 }
 
 /** Tests share one server, so a number is appended to a display name that is taken. */
+async function setUniqueDisplayName(api: ApiClient, baseName: string): Promise<User> {
+  let displayName = baseName;
+  while (true) {
+    try {
+      return await updateCurrentUser(api, { displayName });
+    } catch (error) {
+      if (!hasErrorStatus(error, 409)) throw error;
+      displayName = `${baseName.slice(0, 24)} ${randomInt(100_000)}`;
+    }
+  }
+}
+
 export async function createTestAccount(displayName: string): Promise<TestAccount> {
   const baseUrl = getTestApiUrl();
   const password = randomUUID();
@@ -22,9 +34,6 @@ export async function createTestAccount(displayName: string): Promise<TestAccoun
     password,
   });
   const api = createApiClient({ baseUrl, getToken: () => token });
-  const user = await updateCurrentUser(api, { displayName }).catch((error) => {
-    if (!hasErrorStatus(error, 409)) throw error;
-    return updateCurrentUser(api, { displayName: `${displayName.slice(0, 24)} ${randomInt(100_000)}` });
-  });
+  const user = await setUniqueDisplayName(api, displayName);
   return { api, token, user, password };
 }
