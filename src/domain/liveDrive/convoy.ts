@@ -70,7 +70,11 @@ function getMovementState(plan: DrivePlan | null, position: CarPosition | undefi
   if (!position) return 'locating';
   if (nowMs - position.timeMs >= STALE_POSITION_AGE_MS) return 'stale';
   if (matchRouteVersion(plan, position.route)?.isOffRoute) return 'offRoute';
-  return position.speedKmh <= MAX_STOPPED_SPEED_KMH ? 'stopped' : 'moving';
+  return classifySpeed(position.speedKmh);
+}
+
+export function classifySpeed(speedKmh: number): 'stopped' | 'moving' {
+  return speedKmh <= MAX_STOPPED_SPEED_KMH ? 'stopped' : 'moving';
 }
 
 /** Splits the admitted cars by run group, with the viewer's first. */

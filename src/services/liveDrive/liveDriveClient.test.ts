@@ -25,6 +25,18 @@ describe('positions', () => {
     expect(frames.map(({ type }) => type)).toEqual(Array(10).fill('position'));
   });
 
+  it('shows with the next fix that a car has stopped or set off', () => {
+    const { tom, advanceSeconds, observeTom } = startDrive();
+
+    const observedStates = [0, 15, 0].map((speedMps) => {
+      tom.speedMps = speedMps;
+      advanceSeconds(1);
+      return observeTom().state;
+    });
+
+    expect(observedStates).toEqual(['stopped', 'moving', 'stopped']);
+  });
+
   it('marks a car as stale after 60 s without a position', () => {
     const { tom, advanceSeconds, observeTom } = startDrive();
     tom.driver.setSignal(false);

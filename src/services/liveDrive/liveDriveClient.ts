@@ -1,5 +1,6 @@
 import type { DriverAlertType, ServerFrame } from '@/domain/apiTypes';
 import { toLatLon } from '@/domain/geometry';
+import { classifySpeed } from '@/domain/liveDrive/convoy';
 import type { DrivePlan } from '@/domain/liveDrive/drivePlan';
 import { applySharingState } from '@/domain/liveDrive/ownPosition';
 import { findParticipant, type Participation } from '@/domain/liveDrive/participation';
@@ -40,6 +41,7 @@ export class LiveDriveClient {
   private lastFixAtMs = 0;
   private lastSendAtMs = 0;
   private lastSentFixAtMs = 0;
+  private lastSentSpeedKmh = 0;
   private orderingTimeMs = 0;
   private serverEventVersion = 0;
   private lastPlanRequestAtMs = 0;
@@ -198,8 +200,11 @@ export class LiveDriveClient {
   }
 
   private sendDuePosition(): void {
+    const ownPosition = this.state.positions[this.state.userId];
     const hasNewFix = this.lastFixAtMs !== this.lastSentFixAtMs;
-    if (hasNewFix && measureElapsedMs(this.lastSendAtMs) >= POSITION_INTERVAL_MS) this.sendPosition();
+    if (!ownPosition || !hasNewFix) return;
+    const hasStartedOrStopped = classifySpeed(ownPosition.speedKmh) !== classifySpeed(this.lastSentSpeedKmh);
+    if (hasStartedOrStopped || measureElapsedMs(this.lastSendAtMs) >= POSITION_INTERVAL_MS) this.sendPosition();
   }
 
   private sendPosition(): void {
@@ -208,6 +213,7 @@ export class LiveDriveClient {
     const { timeMs, ...position } = ownPosition;
     this.lastSendAtMs = Date.now();
     this.lastSentFixAtMs = this.lastFixAtMs;
+    this.lastSentSpeedKmh = position.speedKmh;
     // The server orders positions by ts, so it must rise even if the phone's clock is set back.
     this.orderingTimeMs = Math.max(this.orderingTimeMs + 1, timeMs);
     const ts = new Date(this.orderingTimeMs).toISOString();
