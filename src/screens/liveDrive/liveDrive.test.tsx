@@ -17,9 +17,9 @@ import { createFakeDevice } from '@/testing/testServices';
 
 const road = buildGridRoute([0, 0], [5000, 0]);
 
-function listVehicleTitles(): string[] {
+function listVehicleLabels(line: 'title' | 'subtitle'): string[] {
   const { sources } = screen.getByTestId('mapRenderer').props as MapRendererProps;
-  return sources.find(({ id }) => id === 'vehicles')!.features.features.map(({ properties }) => properties?.title);
+  return sources.find(({ id }) => id === 'vehicles')!.features.features.map(({ properties }) => properties?.[line]);
 }
 
 async function pressStartInGroup(device = createFakeDevice(), server?: FakeLiveServer) {
@@ -87,7 +87,7 @@ it('leads from sign-up through a group and an event to a live drive and its summ
   const [drive] = (await listLiveDrives(friend.api, { eventId })).items;
   connectSimulatedDriver(friend, drive, await getEvent(friend.api, eventId)).client.handleFixes([meetingPointFix]);
   await pressButton('Let in');
-  await waitFor(() => expect(listVehicleTitles()).toEqual(['Priya']));
+  await waitFor(() => expect(listVehicleLabels('title')).toEqual(['Priya']));
 
   await pressButton('Leave');
   await pressButton('End for everyone');
@@ -164,19 +164,24 @@ it('renders only the map and the convoy sheet for a position frame of 100 cars',
   const userIds = Array.from({ length: 100 }, (_, index) => `Driver${index}`);
   for (const userId of userIds) server.addParticipant(userId);
   await joinFakeDrive(server);
+  function receiveFrame(speedKmh: number) {
+    for (const userId of userIds) server.recordPosition(userId, { lat: 42.5, lon: 1.5, speedKmh });
+    act(() => server.flushFrames());
+  }
+  // The first frame also renders whatever API responses have left pending.
+  receiveFrame(40);
   const listElements = (root = screen.UNSAFE_root) => root.findAll(({ type }) => typeof type === 'string');
   // An element gets a new props object whenever the component that owns it renders.
   const propsBefore = new Set(listElements().map(({ props }) => props));
 
-  for (const userId of userIds) server.recordPosition(userId, { lat: 42.5, lon: 1.5, speedKmh: 50 });
-  act(() => server.flushFrames());
+  receiveFrame(50);
 
   const expectedElements = new Set(
     [ConvoyMap, ConvoySheet].flatMap((type) => listElements(screen.UNSAFE_root.findByType(type))),
   );
   const otherElements = listElements().filter((element) => !expectedElements.has(element));
   expect(otherElements.filter(({ props }) => !propsBefore.has(props)).length).toBe(0);
-  expect(listVehicleTitles()).toHaveLength(100);
+  expect(listVehicleLabels('subtitle')).toEqual(Array(100).fill(expect.stringContaining('50 km/h')));
 });
 
 it('joins a running drive from the inbox with one tap', async () => {
